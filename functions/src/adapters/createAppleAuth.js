@@ -1,0 +1,3 @@
+export function createAppleAuth() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function createTmdbClient() {
+  return null;
+}
