@@ -1,0 +1,5 @@
+import express from 'express';
+
+export function createBillingRouter() {
+  return express.Router();
+}

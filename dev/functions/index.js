@@ -1,0 +1,16 @@
+import './disableMetadataLookup.js';
+import { createAdapters } from '../../functions/src/adapters/createAdapters.js';
+import { createFunctions } from '../../functions/src/createFunctions.js';
+import { createFakePurchaseVerifiers } from '../fakeBilling/createFakePurchaseVerifiers.js';
+import { getStackAddresses } from '../stack/environment.js';
+import { getDevSettings } from './getDevSettings.js';
+
+const functions = createFunctions(() => {
+  const addresses = getStackAddresses();
+  return {
+    ...createAdapters(getDevSettings(addresses)),
+    purchaseVerifiers: createFakePurchaseVerifiers(addresses),
+  };
+});
+
+export { functions as 'module.exports' };
