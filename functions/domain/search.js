@@ -1,0 +1,132 @@
+import uniqBy from 'lodash/uniqBy.js';
+import { getNameTokens, getQueryTokens, normalizeText } from './searchText.js';
+
+export { normalizeText };
+
+export const SEARCH_READ_LIMITS = { locations: 14, shows: 11, areas: 5 };
+const MAX_TERM_LENGTH = 12;
+const MAX_TERM_COUNT = 600;
+const MAX_FILTER_TERM_COUNT = 6;
+// Every searchable record has this term, so suggestions use the index of the search queries.
+const MATCH_ALL_TERM = '*';
+const POPULARITY_ORDER = ['popularity', 'desc'];
+const MATCH_SCORES = { none: 0, context: 1, name: 2, exactName: 3 };
+
+function getPrefixes(token) {
+  const characters = [...token].slice(0, MAX_TERM_LENGTH);
+  return characters.map((_, index) => characters.slice(0, index + 1).join(''));
+}
+
+/** Returns the stored search fields for a record's name and aliases; `[]` makes it unsearchable. */
+export function buildSearchFields(names) {
+  const prefixes = new Set(names.flatMap(getNameTokens).flatMap(getPrefixes));
+  const terms = [...prefixes].slice(0, MAX_TERM_COUNT);
+  return {
+    search_terms: names.length > 0 ? [MATCH_ALL_TERM, ...terms] : [],
+    search_term_map: Object.fromEntries(terms.map((term) => [term, true])),
+  };
+}
+
+export function omitSearchFields({ search_terms, search_term_map, ...record }) {
+  return record;
+}
+
+/**
+ * Returns SDK-neutral queries whose limits sum to at most `limit`. Pass their results to rankMatches.
+ *
+ * @param state the required state of a location, or null for any
+ */
+export function planCollectionQueries(collection, text, options = {}) {
+  const { limit = SEARCH_READ_LIMITS[collection], state = 'published' } = options;
+  const stateFilters = collection === 'locations' && state ? [['state', '==', state]] : [];
+  const tokens = text.trim() === '' ? [MATCH_ALL_TERM] : getQueryTokens(text);
+  const terms = tokens
+    .map((token) => getPrefixes(token).at(-1))
+    .sort((first, second) => second.length - first.length)
+    .slice(0, MAX_FILTER_TERM_COUNT);
+  if (terms.length === 0) {
+    return [];
+  }
+  // Equality filters on the map need no composite index, and therefore cannot be ordered.
+  const unorderedLimit = terms.length > 1 ? Math.ceil(limit / 2) : 0;
+  return [
+    {
+      collection,
+      filters: [...stateFilters, ['search_terms', 'array-contains', terms[0]]],
+      orderBy: POPULARITY_ORDER,
+      limit: limit - unorderedLimit,
+    },
+    {
+      collection,
+      filters: [...stateFilters, ...terms.map((term) => [`search_term_map.${term}`, '==', true])],
+      orderBy: null,
+      limit: unorderedLimit,
+    },
+  ].filter((query) => query.limit > 0);
+}
+
+export function planSearchQueries(text) {
+  return Object.keys(SEARCH_READ_LIMITS).flatMap((collection) =>
+    planCollectionQueries(collection, text),
+  );
+}
+
+// Records are immutable, and the cached ones are matched again on every keystroke.
+const matchTextsByRecord = new WeakMap();
+
+function joinTokens(texts) {
+  return ` ${texts.flatMap(getNameTokens).join(' ')}`;
+}
+
+function getMatchTexts(record) {
+  if (!matchTextsByRecord.has(record)) {
+    const names = [record.name ?? record.title, ...(record.aliases ?? [])];
+    const nameTokens = joinTokens(names);
+    matchTextsByRecord.set(record, {
+      names: names.map(normalizeText),
+      nameTokens,
+      allTokens: nameTokens + joinTokens([record.city ?? '', ...(record.show_titles ?? [])]),
+    });
+  }
+  return matchTextsByRecord.get(record);
+}
+
+function createScorer(text) {
+  const query = normalizeText(text);
+  if (query === '') {
+    return () => (text.trim() === '' ? MATCH_SCORES.name : MATCH_SCORES.none);
+  }
+  const prefixes = getQueryTokens(text).map((token) => ` ${token}`);
+  return (record) => {
+    const { names, nameTokens, allTokens } = getMatchTexts(record);
+    if (!prefixes.every((prefix) => allTokens.includes(prefix))) {
+      return MATCH_SCORES.none;
+    }
+    if (!prefixes.every((prefix) => nameTokens.includes(prefix))) {
+      return MATCH_SCORES.context;
+    }
+    return names.includes(query) ? MATCH_SCORES.exactName : MATCH_SCORES.name;
+  };
+}
+
+/** Returns a predicate over locations, shows, areas and their summaries. */
+export function createMatcher(text) {
+  const getScore = createScorer(text);
+  return (record) => getScore(record) !== MATCH_SCORES.none;
+}
+
+/** Returns the records that match `text`, unique by id, by match score and then popularity. */
+export function rankMatches(records, text, { limit = Infinity } = {}) {
+  const getScore = createScorer(text);
+  return uniqBy(records, 'id')
+    .map((record) => ({ record, score: getScore(record) }))
+    .filter(({ score }) => score !== MATCH_SCORES.none)
+    .sort(
+      (first, second) =>
+        second.score - first.score ||
+        second.record.popularity - first.record.popularity ||
+        (first.record.id < second.record.id ? -1 : 1),
+    )
+    .slice(0, limit)
+    .map(({ record }) => record);
+}
