@@ -38,7 +38,7 @@ export const PALETTES = {
     horizon: '#5C9EDC',
     sun: '#F4F1DC',
     stars: '#FFFFFF',
-    farLayer: '#1F4587',
+    farLayer: '#1A3975',
     middleLayer: '#10224F',
     nearLayer: '#060C22',
     lights: '#FFD98A',
