@@ -1,1 +1,23 @@
-export async function seedCatalog() {}
+import { importCatalog } from '../../functions/src/catalog/importCatalog.js';
+import { readCatalogDirectory } from '../../scripts/import/readCatalogDirectory.js';
+import { PALETTE_NAMES } from '../artwork/renderScene.js';
+import { ROOT_DIRECTORY } from '../stack/environment.js';
+
+const PICTURE_COUNT = 3;
+
+/** Development contacts no outside host, so drawn pictures replace the catalog's photo URLs. */
+function replacePhotos(location, locationIndex) {
+  const photos = Array.from({ length: PICTURE_COUNT }, (_, pictureIndex) => {
+    const palette = PALETTE_NAMES[(locationIndex + pictureIndex) % PALETTE_NAMES.length];
+    return `memory://artwork/${location.artwork ?? location.category}/${palette}.svg`;
+  });
+  return { ...location, photos, photo_credits: photos.map(() => 'Setward') };
+}
+
+export async function seedCatalog(services) {
+  const locations = await readCatalogDirectory(`${ROOT_DIRECTORY}catalog`);
+  const keepsPhotos = process.env.SETWARD_CATALOG_PHOTOS === '1';
+  await importCatalog(services, keepsPhotos ? locations : locations.map(replacePhotos), {
+    shouldPublish: true,
+  });
+}

@@ -21,8 +21,9 @@ export function decodeManifest(record) {
   return { root: record ? JSON.parse(record.payload) : null };
 }
 
+/** An empty catalog has no manifest document. */
 export function encodeManifest(manifest) {
-  return { payload: JSON.stringify(manifest.root) };
+  return manifest.root && { payload: JSON.stringify(manifest.root) };
 }
 
 export function isBranchNode(node) {

@@ -89,3 +89,9 @@ export const linkFieldsSchema = z.object({
 export const linkSchema = linkFieldsSchema
   .extend({ show_id: idSchema.nullish(), show: showFieldsSchema.nullish() })
   .refine((link) => link.show_id || link.show, { message: 'A link requires show_id or show' });
+
+export const importedLocationSchema = locationFieldsSchema.extend({
+  source_id: createTextSchema(1, CATALOG_LIMITS.urlLength),
+  city_aliases: createListSchema(nameSchema, CATALOG_LIMITS.aliasCount),
+  links: z.array(linkFieldsSchema.extend({ show: showFieldsSchema })).max(CATALOG_LIMITS.linkCount),
+});
