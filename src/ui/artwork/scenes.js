@@ -1,4 +1,5 @@
-// babel-plugin-inline-import replaces each import with the text of the file.
+// babel-plugin-inline-import replaces each import with the text of the file. Metro and Jest cache
+// the result by the content of this module, so clear their caches after editing a scene.
 import bigBen from '../../../assets/scenes/big-ben.svg';
 import bridge from '../../../assets/scenes/bridge.svg';
 import castle from '../../../assets/scenes/castle.svg';
