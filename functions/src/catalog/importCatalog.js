@@ -1,4 +1,5 @@
-import { getLocationId } from '@setward/domain/catalogIds';
+import { getLocationId, getNameKey } from '@setward/domain/catalogIds';
+import { getDistanceMeters } from '@setward/domain/geo';
 import { importedLocationSchema } from '@setward/domain/schemas/catalog';
 import { getQuadkey, MAX_TILE_LEVEL } from '@setward/domain/tiles';
 import sortBy from 'lodash/sortBy.js';
@@ -15,6 +16,16 @@ import { fillEmptyFields, resolveLinks, setLocationFields } from './sourceRecord
 // Locations plus links per transaction. With their shows, tiles and index entries, this stays well
 // under Firestore's 10 MiB.
 const MAX_BATCH_RECORD_COUNT = 600;
+const MAX_SAME_PLACE_DISTANCE_METERS = 1000;
+
+/** Detects a `source_id` that was reused for another place, as with the row numbers of two files. */
+export function isDifferentPlace(first, second) {
+  return (
+    getDistanceMeters(first, second) > MAX_SAME_PLACE_DISTANCE_METERS &&
+    getNameKey(first.name) !== getNameKey(second.name) &&
+    !(first.source_url && first.source_url === second.source_url)
+  );
+}
 
 /** Batches follow the quadtree's order, so that each one touches few tiles. */
 function createBatches(inputs) {
@@ -82,13 +93,19 @@ async function importCityAliases(catalog, inputs) {
   }
 }
 
-function importBatch({ db, getNowMs }, batch, shouldPublish) {
-  const inputs = batch
+async function importBatch({ db, getNowMs }, batch, shouldPublish) {
+  const allInputs = batch
     .map((input) => importedLocationSchema.parse(input))
     .map((input) => ({ ...input, id: getLocationId(input.source_id) }));
-  return runCatalogTransaction(db, async (catalog) => {
+  function isConflicting({ locations }, input) {
+    const { before } = locations.getEntry(input.id);
+    return before?.updated_by === null && isDifferentPlace(before, input);
+  }
+
+  const changeSets = await runCatalogTransaction(db, async (catalog) => {
     const nowMs = getNowMs();
-    await catalog.locations.load(inputs.map(({ id }) => id));
+    await catalog.locations.load(allInputs.map(({ id }) => id));
+    const inputs = allInputs.filter((input) => !isConflicting(catalog, input));
     for (const input of inputs) {
       const { id, links, city_aliases, ...fields } = input;
       const stored = catalog.locations.get(id);
@@ -100,6 +117,10 @@ function importBatch({ db, getNowMs }, batch, shouldPublish) {
     await importLinks(catalog, inputs, nowMs);
     await importCityAliases(catalog, inputs);
   });
+  return {
+    ...changeSets,
+    conflicts: allInputs.filter((input) => isConflicting(changeSets, input)),
+  };
 }
 
 /**
@@ -111,26 +132,32 @@ function importBatch({ db, getNowMs }, batch, shouldPublish) {
  * @param options.onProgress receives the number of locations committed so far
  */
 export async function importCatalog(services, inputs, { shouldPublish = false, onProgress } = {}) {
-  const counts = {
+  const outcome = {
     addedLocationCount: 0,
     updatedLocationCount: 0,
     addedShowCount: 0,
     addedLinkCount: 0,
     draftCount: 0,
+    conflictingInputs: [],
   };
   const countAdded = (changeSet) => changeSet.getChanges().filter(({ before }) => !before).length;
   let committedCount = 0;
   for (const batch of createBatches(inputs)) {
-    const { locations, shows, links } = await importBatch(services, batch, shouldPublish);
-    counts.addedLocationCount += countAdded(locations);
-    counts.updatedLocationCount += locations.getChanges().filter(({ before }) => before).length;
-    counts.addedShowCount += countAdded(shows);
-    counts.addedLinkCount += countAdded(links);
-    counts.draftCount += locations
+    const { locations, shows, links, conflicts } = await importBatch(
+      services,
+      batch,
+      shouldPublish,
+    );
+    outcome.addedLocationCount += countAdded(locations);
+    outcome.updatedLocationCount += locations.getChanges().filter(({ before }) => before).length;
+    outcome.addedShowCount += countAdded(shows);
+    outcome.addedLinkCount += countAdded(links);
+    outcome.draftCount += locations
       .getEntries()
       .filter(({ after }) => after.state === 'draft').length;
+    outcome.conflictingInputs.push(...conflicts);
     committedCount += batch.length;
     onProgress?.(committedCount);
   }
-  return counts;
+  return outcome;
 }
