@@ -5,7 +5,8 @@ import { LOCATION_CATEGORIES } from '@setward/domain/enums';
 import camelCase from 'lodash/camelCase.js';
 import countBy from 'lodash/countBy.js';
 import difference from 'lodash/difference.js';
-import { PALETTES, REFERENCE_PALETTE, selectPaletteName } from '../../src/ui/artwork/palettes.js';
+import { PALETTES, REFERENCE_PALETTE } from '../../src/ui/artwork/palettes.js';
+import { pickBySeed } from '../../src/ui/pickBySeed.js';
 import { PALETTE_NAMES, readScene, renderScene, SCENE_NAMES } from './renderScene.js';
 
 const MAX_SCENE_BYTES = 6 * 1024;
@@ -72,9 +73,9 @@ test('renderScene rejects an unknown scene or palette', () => {
   assert.throws(() => renderScene('castle', 'sepia'), /Unknown palette "sepia"/);
 });
 
-test('selectPaletteName distributes similar seeds over all palettes', () => {
+test('pickBySeed distributes similar seeds over all palettes', () => {
   const seeds = Array.from({ length: 400 }, (_, index) => `location-${index}`);
-  const seedCounts = countBy(seeds, selectPaletteName);
+  const seedCounts = countBy(seeds, (seed) => pickBySeed(Object.keys(PALETTES), seed));
   for (const paletteName of PALETTE_NAMES) {
     assert.ok(seedCounts[paletteName] >= 80, `${paletteName}: ${seedCounts[paletteName]} of 400`);
   }

@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import memoize from 'lodash/memoize.js';
-import { recolorSvg, selectPaletteName } from './palettes';
+import { pickBySeed } from '../pickBySeed';
+import { PALETTE_NAMES, recolorSvg } from './palettes';
 import { SCENES } from './scenes';
 
 // The catalog can name a scene that was added after this release.
@@ -18,7 +19,7 @@ const getImageSource = memoize(
 export default function Artwork({ scene, palette, seed, style }) {
   return (
     <Image
-      source={getImageSource(scene, palette ?? selectPaletteName(seed ?? ''))}
+      source={getImageSource(scene, palette ?? pickBySeed(PALETTE_NAMES, seed ?? ''))}
       contentFit="cover"
       cachePolicy="memory"
       accessible={false}

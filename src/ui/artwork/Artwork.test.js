@@ -1,7 +1,8 @@
 import { render, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import Artwork from './Artwork';
-import { PALETTES, selectPaletteName } from './palettes';
+import { pickBySeed } from '../pickBySeed';
+import { PALETTE_NAMES, PALETTES } from './palettes';
 import { SCENES } from './scenes';
 
 function renderImageProps(props) {
@@ -15,7 +16,7 @@ function renderSvgText(props) {
 
 test('selects the palette from seed unless palette is set', () => {
   const seed = 'alnwick-castle';
-  const seedColor = PALETTES[selectPaletteName(seed)].skyTop;
+  const seedColor = PALETTES[pickBySeed(PALETTE_NAMES, seed)].skyTop;
   expect(renderSvgText({ scene: 'castle', seed })).toContain(seedColor);
   for (const [palette, { skyTop }] of Object.entries(PALETTES)) {
     expect(renderSvgText({ scene: 'castle', seed, palette })).toContain(skyTop);

@@ -58,12 +58,3 @@ export function recolorSvg(svgText, paletteName) {
   const palette = PALETTES[paletteName];
   return svgText.replace(/#[0-9A-F]{6}/g, (color) => palette[ROLE_BY_REFERENCE_COLOR.get(color)]);
 }
-
-/** Hashes the string `seed` to a palette name, so that a record keeps its colors on every screen. */
-export function selectPaletteName(seed) {
-  const hash = [...seed].reduce(
-    (value, character) => (value * 31 + character.codePointAt(0)) % 65521,
-    0,
-  );
-  return PALETTE_NAMES[hash % PALETTE_NAMES.length];
-}
