@@ -1,0 +1,3 @@
+export function createAppleSignIn() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function createBillingGateway() {
+  return null;
+}

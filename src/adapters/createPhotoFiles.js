@@ -1,0 +1,3 @@
+export function createPhotoFiles() {
+  return null;
+}

@@ -1,0 +1,25 @@
+import * as Location from 'expo-location';
+import { applyTimeout } from '../core/applyTimeout';
+
+const POSITION_TIMEOUT_MS = 15_000;
+const OPTIONS = { accuracy: Location.Accuracy.Balanced, distanceInterval: 25 };
+
+function toPoint({ coords }) {
+  return { lat: coords.latitude, lng: coords.longitude };
+}
+
+/** The foreground position. */
+export const positionProvider = {
+  getPermission: () => Location.getForegroundPermissionsAsync(),
+  requestPermission: () => Location.requestForegroundPermissionsAsync(),
+  getPosition: () =>
+    applyTimeout(Location.getCurrentPositionAsync(OPTIONS), POSITION_TIMEOUT_MS).then(toPoint),
+  watchPosition(listener) {
+    // The call rejects when location services are off, in which case there is nothing to watch.
+    const subscription = Location.watchPositionAsync(
+      { ...OPTIONS, mayShowUserSettingsDialog: false },
+      (location) => listener(toPoint(location)),
+    ).catch(() => null);
+    return async () => (await subscription)?.remove();
+  },
+};
