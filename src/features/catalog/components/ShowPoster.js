@@ -1,0 +1,67 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../../ui/AppText';
+import Artwork from '../../../ui/artwork/Artwork';
+import { pickBySeed } from '../../../ui/pickBySeed';
+import Picture from '../../../ui/Picture';
+import { colors } from '../../../ui/theme';
+
+const POSTER_SCENES = [
+  'street',
+  'station',
+  'castle',
+  'coast',
+  'studio',
+  'square',
+  'nature',
+  'bridge',
+  'hotel',
+];
+const FADE_COLORS = [colors.transparentBackground, colors.scrim, colors.background];
+const CHARACTER_WIDTH_EM = 0.6;
+const MIN_LINE_LENGTH = 9;
+const MAX_LINE_LENGTH = 13;
+
+// Scales the title so that its longest word fits on one line.
+function getTitleStyle(title, width) {
+  const wordLength = Math.max(MIN_LINE_LENGTH, ...title.split(' ').map((word) => word.length));
+  const fontSize = width / (Math.min(wordLength, MAX_LINE_LENGTH) * CHARACTER_WIDTH_EM);
+  return { fontSize, lineHeight: fontSize * 1.15 };
+}
+
+export default function ShowPoster({ show, width }) {
+  const fallback = (
+    <View aria-hidden style={styles.fallback}>
+      <Artwork
+        scene={pickBySeed(POSTER_SCENES, show.title)}
+        seed={show.title}
+        style={StyleSheet.absoluteFill}
+      />
+      <LinearGradient
+        colors={FADE_COLORS}
+        style={{ paddingTop: width / 5, paddingBottom: width / 14 }}
+      >
+        <AppText
+          variant="title"
+          align="center"
+          numberOfLines={3}
+          allowFontScaling={false}
+          style={getTitleStyle(show.title, width)}
+        >
+          {show.title}
+        </AppText>
+      </LinearGradient>
+    </View>
+  );
+  return (
+    <Picture
+      url={show.poster_url}
+      fallback={fallback}
+      style={{ width, height: width * 1.5, borderRadius: 4 + width / 12 }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  fallback: { flex: 1, justifyContent: 'flex-end' },
+});

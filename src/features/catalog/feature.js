@@ -1,0 +1,3 @@
+import { manifestSlice, startManifestListener } from './manifestSlice';
+
+export const catalogFeature = { slices: [manifestSlice], start: startManifestListener };

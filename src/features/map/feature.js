@@ -1,0 +1,5 @@
+import MapScreen from './MapScreen';
+
+export const mapFeature = {
+  tab: { name: 'Map', component: MapScreen, path: 'map', icon: 'map', labelKey: 'map.tab' },
+};
