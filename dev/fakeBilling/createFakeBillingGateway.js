@@ -1,0 +1,3 @@
+export function createFakeBillingGateway() {
+  return null;
+}

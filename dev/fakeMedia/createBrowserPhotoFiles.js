@@ -1,0 +1,3 @@
+export function createBrowserPhotoFiles() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function createFakeMediaStore({ addresses }) {
+  return { resolveUrl: (url) => url.replace(/^memory:\/\//, `${addresses.devServerUrl}/media/`) };
+}

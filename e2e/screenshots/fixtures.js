@@ -1,0 +1,65 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import AxeBuilder from '@axe-core/playwright';
+import merge from 'lodash/merge.js';
+import { ROOT_DIRECTORY } from '../../dev/stack/environment.js';
+import { createTranslator } from '../../functions/src/core/createTranslator.js';
+import { test as base, expect } from '../support/fixtures.js';
+
+const MESSAGE_DIRECTORY = `${ROOT_DIRECTORY}src/i18n/messages/`;
+const messages = merge(
+  {},
+  ...readdirSync(MESSAGE_DIRECTORY).map((name) =>
+    JSON.parse(readFileSync(MESSAGE_DIRECTORY + name, 'utf8')),
+  ),
+);
+const translate = createTranslator(messages);
+
+const RAW_TEXT_PATTERN = new RegExp(
+  `(?<![\\w@.])(${Object.keys(messages.en).join('|')})\\.[a-z]\\w+|\\{\\{|\\bundefined\\b|\\bNaN\\b`,
+);
+// Chromium and the Firestore SDK log these in the offline and error states that are captured.
+const NETWORK_LOG_PATTERN =
+  /Failed to load resource|WebChannelConnection|Could not reach Cloud Firestore/;
+
+function waitForImages() {
+  return Promise.allSettled(
+    [...document.images].map((image) => Object.assign(image, { loading: 'eager' }).decode()),
+  );
+}
+
+export const test = base.extend({
+  /** The app's text in the language of the current project. */
+  t: ({ locale }, provide) => provide((key, values) => translate(locale, key, values)),
+
+  /** Saves screenshots/<name>.<language>.png, and checks the screen's text and accessibility. */
+  async captureScreen({ app, page }, provide, { project }) {
+    const warnings = [];
+    page.on('console', (message) => {
+      if (
+        ['warning', 'error'].includes(message.type()) &&
+        !NETWORK_LOG_PATTERN.test(message.text())
+      ) {
+        warnings.push(message.text());
+      }
+    });
+    await provide(async (name) => {
+      await page.evaluate(waitForImages);
+      await app.saveScreenshot(`${ROOT_DIRECTORY}screenshots/${name}.${project.name}.png`);
+      expect.soft(await page.getByTestId('app').innerText(), name).not.toMatch(RAW_TEXT_PATTERN);
+      // Roles, labels and colors are the same in every language.
+      if (project.name === 'en') {
+        const { violations } = await new AxeBuilder({ page })
+          .setLegacyMode()
+          .include('[data-testid=app]')
+          .analyze();
+        const findings = violations
+          .filter(({ impact }) => ['serious', 'critical'].includes(impact))
+          .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
+        expect.soft(findings, name).toEqual([]);
+      }
+    });
+    expect([...new Set(warnings)]).toEqual([]);
+  },
+});
+
+export { expect };
