@@ -1,1 +1,3 @@
-export const alertsFeature = {};
+import { alertsSlice } from './alertsSlice';
+
+export const alertsFeature = { persistedSlices: [alertsSlice] };
