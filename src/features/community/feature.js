@@ -1,1 +1,6 @@
-export const communityFeature = {};
+import { startReportConfirmation, submitReport } from './reportCommand';
+
+export const communityFeature = {
+  commands: [submitReport],
+  start: startReportConfirmation,
+};
