@@ -1,1 +1,7 @@
-export const favoritesFeature = {};
+import { favoriteList } from './favoriteList';
+import { selectFavoriteIds } from './favoriteSelectors';
+
+export const favoritesFeature = {
+  ...favoriteList.featureDefinition,
+  selectSavedLocationIds: selectFavoriteIds,
+};

@@ -1,1 +1,6 @@
-export const watchlistFeature = {};
+import { watchlist } from './watchlist';
+
+export const watchlistFeature = {
+  ...watchlist.featureDefinition,
+  selectSavedShowIds: watchlist.selectIds,
+};
