@@ -1,1 +1,7 @@
-export const locationsFeature = {};
+import PhotoViewer from '../../ui/photos/PhotoViewer';
+import { photoViewerSlice } from '../../ui/photos/photoViewerSlice';
+
+export const locationsFeature = {
+  slices: [photoViewerSlice],
+  Overlay: PhotoViewer,
+};
