@@ -1,1 +1,1 @@
-export {};
+export { openLink } from './openLink.js';

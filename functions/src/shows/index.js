@@ -1,1 +1,2 @@
-export {};
+export { expireShowDetails } from './expireShowDetails.js';
+export { getShowDetails } from './getShowDetails.js';

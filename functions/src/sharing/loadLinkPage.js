@@ -1,0 +1,95 @@
+import { toRecord } from '@setward/domain/records';
+import { idSchema } from '@setward/domain/schemas/common';
+import { localizeShow } from '@setward/domain/showDetails';
+import compact from 'lodash/compact.js';
+import upperFirst from 'lodash/upperFirst.js';
+import { z } from 'zod';
+
+// A Hosting rewrite keeps the function's name in the path; the function's own URL removes it.
+const PATH_PATTERN = /^(?:\/openLink)?\/(?<route>[a-z-]+)(?:\/(?<id>[^/]+))?\/?$/;
+
+const signInParameterSchema = z.string().min(1).max(320);
+const signInQuerySchema = z.object({ email: signInParameterSchema, code: signInParameterSchema });
+
+async function readRecord(db, collection, id) {
+  return idSchema.safeParse(id).success
+    ? toRecord(await db.collection(collection).doc(id).get())
+    : null;
+}
+
+async function loadLocationPage({ db, locale, t }, { id }) {
+  const location = await readRecord(db, 'locations', id);
+  if (location?.state !== 'published') {
+    return null;
+  }
+  const country =
+    location.country_code &&
+    new Intl.DisplayNames(locale, { type: 'region', fallback: 'none' }).of(location.country_code);
+  const otherCount = location.show_count - location.show_titles.length;
+  const titles = new Intl.ListFormat(locale).format(
+    compact([...location.show_titles, otherCount > 0 && t('otherShows', { total: otherCount })]),
+  );
+  return {
+    isPublic: true,
+    appPath: `locations/${id}`,
+    title: location.name,
+    caption: compact([location.city, country]).join(' · '),
+    summary: titles ? t('filmedHere', { titles }) : t('tagline'),
+    body: upperFirst(location.story),
+    imageUrl: location.photos[0],
+    credit: location.photo_credits[0] && t('photoCredit', { credit: location.photo_credits[0] }),
+  };
+}
+
+async function loadShowPage({ db, locale, t }, { id }) {
+  const show = await readRecord(db, 'shows', id);
+  if (!show) {
+    return null;
+  }
+  const { title, overview } = localizeShow(show, locale);
+  return {
+    isPublic: true,
+    appPath: `shows/${id}`,
+    title,
+    caption: compact([t(`mediaType.${show.media_type}`), show.year]).join(' · '),
+    summary: t(show.location_count > 0 ? 'locationCount' : 'tagline', {
+      count: show.location_count,
+    }),
+    body: overview,
+    imageUrl: show.poster_url,
+    credit: show.cached_at && t('tmdbCredit'),
+  };
+}
+
+function getSignInPage({ t }, { query }) {
+  const { data: parameters } = signInQuerySchema.safeParse(query);
+  return (
+    parameters && {
+      appPath: `sign-in?${new URLSearchParams(parameters)}`,
+      title: t('signIn.title'),
+      summary: t('signIn.summary'),
+      body: t('signIn.body'),
+    }
+  );
+}
+
+// The allow-list of app paths.
+const PAGE_LOADERS = new Map([
+  ['locations', loadLocationPage],
+  ['shows', loadShowPage],
+  ['sign-in', getSignInPage],
+]);
+
+/** Returns the plain-text content of the page for a request. `appPath` never copies its path. */
+export async function loadLinkPage(context, { path, query }) {
+  const { route, id } = PATH_PATTERN.exec(path)?.groups ?? {};
+  const page = await PAGE_LOADERS.get(route)?.(context, { id, query });
+  return page
+    ? { ...page, status: 200 }
+    : {
+        status: 404,
+        appPath: 'map',
+        title: context.t('notFound.title'),
+        summary: context.t('notFound.summary'),
+      };
+}
