@@ -1,3 +1,9 @@
-export function createFakeMediaStore({ addresses }) {
-  return { resolveUrl: (url) => url.replace(/^memory:\/\//, `${addresses.devServerUrl}/media/`) };
+import { createMediaStore } from '../../src/adapters/createMediaStore';
+import { resolveMemoryUrl } from './resolveMemoryUrl';
+
+export function createFakeMediaStore({ addresses, backend }) {
+  return {
+    ...createMediaStore({ backend }),
+    resolveUrl: (url) => resolveMemoryUrl(addresses, url),
+  };
 }

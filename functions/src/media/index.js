@@ -1,1 +1,2 @@
-export {};
+export { removeReplacedAvatar } from './removeReplacedAvatar.js';
+export { createUploadUrl, removeUpload } from './uploads.js';
