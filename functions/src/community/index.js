@@ -1,1 +1,2 @@
-export {};
+export { publishPost } from './publishPost.js';
+export { onBlockCreated, onFollowWritten, onPostWritten, onReportCreated } from './triggers.js';
