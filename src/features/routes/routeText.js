@@ -1,0 +1,13 @@
+import { MAX_ROUTE_NAME_LENGTH } from '@setward/domain/schemas/routes';
+import { toSingleLine } from '@setward/domain/singleLineText';
+import { i18n } from '../../i18n/i18n';
+import { selectSavedLocations } from '../catalog/savedPages';
+
+/** The route's name, or a suggestion from its first stop while the name is blank. */
+export function selectRouteName(state, { name, stop_ids: [firstStopId] }) {
+  const city = selectSavedLocations(state)[firstStopId]?.city;
+  return toSingleLine(
+    toSingleLine(name) || i18n.t(city ? 'routes.cityName' : 'routes.defaultName', { city }),
+    MAX_ROUTE_NAME_LENGTH,
+  );
+}
