@@ -1,0 +1,69 @@
+// Each function returns an element of the `markers` prop of `services.MapView`.
+import { colors, mediaTypeColors, mediaTypeIcons, sizes } from '../theme';
+import MarkerDisc from './MarkerDisc';
+
+const Z_INDEXES = { position: 1, pin: 2, cluster: 3, stop: 4, selectedPin: 5 };
+const CLUSTER_BASE_DIAMETER = 32;
+const CLUSTER_DIAMETER_PER_DIGIT = 4;
+const CLUSTER_HALO_WIDTH = 5;
+
+function createMarker(type, key, { lat, lng }, size, discProps) {
+  const content = <MarkerDisc {...discProps} />;
+  return { key: `${type}/${key}`, lat, lng, size, zIndex: Z_INDEXES[type], content };
+}
+
+function getMediaType({ media_types: mediaTypes = [] }, preferredTypes = []) {
+  return mediaTypes.find((type) => preferredTypes.includes(type)) ?? mediaTypes[0] ?? 'other';
+}
+
+/** A location with several media types takes the color of one of `preferredTypes`. */
+export function createPinMarker(pin, { isFavorite, preferredTypes, diameter = 32 } = {}) {
+  const mediaType = getMediaType(pin, preferredTypes);
+  const icon = isFavorite ? 'heart' : mediaTypeIcons[mediaType];
+  return createMarker('pin', `${pin.id}/${mediaType}/${icon}`, pin, sizes.touchTarget, {
+    diameter,
+    color: mediaTypeColors[mediaType],
+    icon,
+  });
+}
+
+/** `picture` is an element that fills the disc. */
+export function createSelectedPinMarker(pin, picture, { preferredTypes } = {}) {
+  const mediaType = getMediaType(pin, preferredTypes);
+  const marker = createMarker('selectedPin', `${pin.id}/${mediaType}`, pin, 76, {
+    diameter: 60,
+    color: mediaTypeColors[mediaType],
+    hasHalo: true,
+    children: picture,
+  });
+  return { ...marker, hasImage: true };
+}
+
+export function createClusterMarker(cluster, countText) {
+  const diameter =
+    CLUSTER_BASE_DIAMETER + CLUSTER_DIAMETER_PER_DIGIT * String(cluster.count).length;
+  const size = diameter + 2 * CLUSTER_HALO_WIDTH;
+  return createMarker('cluster', `${cluster.id}/${countText}`, cluster, size, {
+    diameter,
+    color: colors.primary,
+    hasHalo: true,
+    hasOutline: false,
+    text: countText,
+  });
+}
+
+export function createStopMarker(stop, stopNumber) {
+  return createMarker('stop', `${stop.id}/${stopNumber}`, stop, 28, {
+    diameter: 28,
+    color: colors.primary,
+    text: String(stopNumber),
+  });
+}
+
+export function createPositionMarker(point) {
+  return createMarker('position', 'user', point, 40, {
+    diameter: 18,
+    color: colors.link,
+    hasHalo: true,
+  });
+}
