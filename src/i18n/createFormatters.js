@@ -1,4 +1,5 @@
 import { getDisplayDistance, getUnitSystem } from '@setward/domain/distanceFormat';
+import { LOCALES } from '@setward/domain/enums';
 import dayjs from 'dayjs';
 import 'dayjs/locale/en-gb';
 import 'dayjs/locale/es';
@@ -8,24 +9,15 @@ import 'dayjs/locale/pt-br';
 import 'dayjs/locale/zh-cn';
 import localizedFormat from 'dayjs/plugin/localizedFormat';
 import relativeTime from 'dayjs/plugin/relativeTime';
-import countries from 'i18n-iso-countries';
-import en from 'i18n-iso-countries/langs/en.json';
-import es from 'i18n-iso-countries/langs/es.json';
-import fr from 'i18n-iso-countries/langs/fr.json';
-import ja from 'i18n-iso-countries/langs/ja.json';
-import pt from 'i18n-iso-countries/langs/pt.json';
-import zh from 'i18n-iso-countries/langs/zh.json';
+import countryNames from './countryNames.json';
 import { i18n } from './i18n';
-import { getLanguageCode } from './locales';
 
 dayjs.extend(localizedFormat);
 dayjs.extend(relativeTime);
-[en, es, fr, ja, pt, zh].forEach((names) => countries.registerLocale(names));
 
 const DAYJS_LOCALES = { en: 'en-gb', pt: 'pt-br', 'zh-Hans': 'zh-cn' };
 const DAY_KEYS_BY_OFFSET = { '-1': 'time.yesterdayAt', 0: 'time.todayAt', 1: 'time.tomorrowAt' };
 const MAX_RELATIVE_TIME_DAYS = 7;
-const MAX_ABBREVIATION_LENGTH = 3;
 
 export function createFormatters(locale, regionCode) {
   const t = i18n.getFixedT(locale);
@@ -62,16 +54,6 @@ export function createFormatters(locale, regionCode) {
       return t(`units.${unit}`, { value: formatNumber(value) });
     },
 
-    /** Returns the shortest name that is not an abbreviation, or '' for an unknown code. */
-    formatCountry(countryCode) {
-      const [officialName = '', ...otherNames] =
-        countries.getName(countryCode ?? '', getLanguageCode(locale), { select: 'all' }) ?? [];
-      return otherNames
-        .filter((name) => name.replaceAll('.', '').length > MAX_ABBREVIATION_LENGTH)
-        .reduce(
-          (shortest, name) => (name.length < shortest.length ? name : shortest),
-          officialName,
-        );
-    },
+    formatCountry: (countryCode) => countryNames[countryCode]?.[LOCALES.indexOf(locale)] ?? '',
   };
 }

@@ -10,7 +10,7 @@ export const LOCALE_NAMES = {
   ja: '日本語',
 };
 
-export function getLanguageCode(locale) {
+function getLanguageCode(locale) {
   return locale.split('-')[0];
 }
 
