@@ -1,3 +1,22 @@
+import { createFakePermission } from './createFakePermission';
+import { fakeDevice } from './fakeDevice';
+
+const ACCURACY_METERS_BY_PERMISSION = { granted: 20, approximate: 6000 };
+
+/** Hands the task a fix each time the simulated position is set, even to the same point. */
 export function createFakeBackgroundLocation() {
-  return null;
+  return {
+    ...createFakePermission('background'),
+    defineTask(handleFix) {
+      fakeDevice.subscribe(async ({ position }) => {
+        const { isTaskRunning, permissions } = fakeDevice.getState();
+        const accuracyMeters = ACCURACY_METERS_BY_PERMISSION[permissions.foreground];
+        if (position && isTaskRunning && accuracyMeters) {
+          await handleFix({ lat: position.lat, lng: position.lng, accuracy_m: accuracyMeters });
+        }
+      });
+    },
+    startUpdates: () => fakeDevice.updateState({ isTaskRunning: true }),
+    stopUpdates: () => fakeDevice.updateState({ isTaskRunning: false }),
+  };
 }

@@ -1,20 +1,16 @@
+import { showToast } from '../../src/ui/toast';
+import { createFakePermission } from './createFakePermission';
 import { fakeDevice } from './fakeDevice';
 
-async function getPermission() {
-  return { granted: fakeDevice.getState().permissions.foreground === 'granted' };
-}
-
 export const fakePositionProvider = {
-  getPermission,
-  async requestPermission() {
-    if (fakeDevice.getState().permissions.foreground === 'undetermined') {
-      fakeDevice.updateState({ permissions: { foreground: 'granted' } });
-    }
-    return getPermission();
-  },
-  getPosition: async () => fakeDevice.getState().position,
+  ...createFakePermission('foreground'),
+  openSettings: async () =>
+    showToast('The simulated phone’s settings are in the dev panel, under Device.', {
+      tone: 'info',
+    }),
+  getPosition: async () => (await fakeDevice.loadState()).position,
   watchPosition(listener) {
     listener(fakeDevice.getState().position);
-    return fakeDevice.subscribe(() => listener(fakeDevice.getState().position));
+    return fakeDevice.subscribe(({ position }) => position && listener(position));
   },
 };

@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { Linking } from 'react-native';
 import { applyTimeout } from '../core/applyTimeout';
 
 const POSITION_TIMEOUT_MS = 15_000;
@@ -8,10 +9,16 @@ function toPoint({ coords }) {
   return { lat: coords.latitude, lng: coords.longitude };
 }
 
+function toPermission({ granted, android, ios }) {
+  const isApproximate = android?.accuracy === 'coarse' || ios?.accuracy === 'reduced';
+  return { granted, isPrecise: granted && !isApproximate };
+}
+
 /** The foreground position. */
 export const positionProvider = {
-  getPermission: () => Location.getForegroundPermissionsAsync(),
-  requestPermission: () => Location.requestForegroundPermissionsAsync(),
+  getPermission: () => Location.getForegroundPermissionsAsync().then(toPermission),
+  requestPermission: () => Location.requestForegroundPermissionsAsync().then(toPermission),
+  openSettings: () => Linking.openSettings(),
   getPosition: () =>
     applyTimeout(Location.getCurrentPositionAsync(OPTIONS), POSITION_TIMEOUT_MS).then(toPoint),
   watchPosition(listener) {

@@ -1,1 +1,3 @@
-export {};
+export { checkNearbyAlerts } from './checkNearbyAlerts.js';
+export { registerPushToken } from './registerPushToken.js';
+export { unregisterPushToken } from './unregisterPushToken.js';

@@ -1,3 +1,19 @@
 import { alertsSlice } from './alertsSlice';
+import { disableAlerts } from './services/alertLifecycle';
+import { startAlerts } from './services/startAlerts';
 
-export const alertsFeature = { persistedSlices: [alertsSlice] };
+const RECENT_ALERT_COUNT = 10;
+
+export const alertsFeature = {
+  persistedSlices: [alertsSlice],
+  getUserSpecs: (uid) => [
+    {
+      collection: 'alert_logs',
+      where: [['user_id', '==', uid]],
+      orderBy: [['sent_at', 'desc']],
+      limit: RECENT_ALERT_COUNT,
+    },
+  ],
+  start: startAlerts,
+  prepareSignOut: () => disableAlerts(),
+};

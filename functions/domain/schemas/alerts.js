@@ -1,0 +1,16 @@
+import { z } from 'zod';
+import { latitudeSchema, longitudeSchema, platformSchema } from './common.js';
+
+/** The device chooses `registration_id`, and presents it again to remove that registration. */
+export const pushTokenSchema = z.object({
+  push_token: z.string().trim().min(1).max(4096),
+  platform: platformSchema,
+  registration_id: z.string().min(16).max(64).nullable().default(null),
+});
+
+export const alertCheckSchema = z.object({
+  lat: latitudeSchema,
+  lng: longitudeSchema,
+  accuracy_m: z.number().min(0),
+  unit_system: z.enum(['metric', 'imperial']).default('metric'),
+});
