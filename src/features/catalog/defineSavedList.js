@@ -1,7 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { getRelationId } from '@setward/domain/records';
 import { shallowEqual } from 'react-redux';
+import { selectIsOnline } from '../../sync/connectivitySlice';
 import { defineCommand } from '../../sync/defineCommand';
+import { selectIsCollectionLoading } from '../../sync/selectors';
 import { getCollectionSelector, selectUid } from '../../sync/userDataSlice';
 
 const STABLE_ARRAY_OPTIONS = { memoizeOptions: { resultEqualityCheck: shallowEqual } };
@@ -43,15 +45,23 @@ export function defineSavedList({ collection, idField, storeSummary, selectSumma
     STABLE_ARRAY_OPTIONS,
   );
 
+  const selectItems = createSelector(
+    [selectIds, selectSummaries],
+    (ids, summaries) => ids.map((id) => summaries[id]).filter(Boolean),
+    STABLE_ARRAY_OPTIONS,
+  );
+
+  // On a new device the ids arrive first, and each summary is downloaded with its page.
+  const selectIsLoading = (state) =>
+    selectIsCollectionLoading(state, collection) ||
+    (selectIsOnline(state) && selectIds(state).length > 0 && selectItems(state).length === 0);
+
   return {
     addItem,
     removeItem,
     selectIds,
-    selectItems: createSelector(
-      [selectIds, selectSummaries],
-      (ids, summaries) => ids.map((id) => summaries[id]).filter(Boolean),
-      STABLE_ARRAY_OPTIONS,
-    ),
+    selectItems,
+    selectIsLoading,
     selectHasItem: (state, id) => getRelationId(selectUid(state), id) in selectRecords(state),
     featureDefinition: {
       commands: [addItem, removeItem],

@@ -1,3 +1,4 @@
+import { createSelector } from '@reduxjs/toolkit';
 import { favoriteList } from './favoriteList';
 
 /** An array of location ids, most recently added first. */
@@ -11,3 +12,12 @@ export const selectFavoriteLocations = favoriteList.selectItems;
 
 /** `(state, locationId) => boolean` */
 export const selectIsFavorite = favoriteList.selectHasItem;
+
+export function selectFavoriteCount(state) {
+  return selectFavoriteIds(state).length;
+}
+
+export const selectDownloadedFavoriteCount = createSelector(
+  [selectFavoriteLocations],
+  (locations) => locations.filter((location) => location.is_downloaded).length,
+);

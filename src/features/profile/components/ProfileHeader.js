@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import AppText from '../../../ui/AppText';
+import Avatar from '../../../ui/Avatar';
+import IconButton from '../../../ui/IconButton';
+import StatRow from '../../../ui/StatRow';
+import { spacing } from '../../../ui/theme';
+import { selectProfile } from '../../auth/accountSelectors';
+
+export default function ProfileHeader({ action }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const profile = useSelector(selectProfile);
+  const openFollowList = (relation) =>
+    navigation.navigate('FollowList', { profileId: profile.id, relation });
+  return (
+    <>
+      <View style={styles.identity}>
+        <Avatar name={profile?.display_name} url={profile?.avatar_url} size={64} />
+        <AppText role="heading" variant="title" numberOfLines={3} style={styles.name}>
+          {profile?.display_name || t('profile.tab')}
+        </AppText>
+        <IconButton
+          icon="pencil"
+          label={t('profile.edit')}
+          onPress={() => navigation.navigate('EditProfile')}
+        />
+        {action}
+      </View>
+      {Boolean(profile?.bio) && <AppText numberOfLines={4}>{profile.bio}</AppText>}
+      {profile && (
+        <StatRow
+          stats={[
+            {
+              label: t('profile.posts', { count: profile.post_count }),
+              value: profile.post_count,
+              onPress: () => navigation.navigate('MyPosts'),
+            },
+            {
+              label: t('profile.followers', { count: profile.follower_count }),
+              value: profile.follower_count,
+              onPress: () => openFollowList('followers'),
+            },
+            {
+              label: t('profile.following'),
+              value: profile.following_count,
+              onPress: () => openFollowList('following'),
+            },
+          ]}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginTop: spacing.lg,
+    marginRight: -10,
+  },
+  name: { flex: 1, marginLeft: spacing.md },
+});
