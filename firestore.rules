@@ -129,6 +129,10 @@ service cloud.firestore {
       allow delete: if resource == null ? isMember() : isOwner(resource.data.author_id);
     }
 
+    match /location_ratings/{id} {
+      allow get: if true;
+    }
+
     match /follows/{id} {
       allow read: if true;
       allow delete: if isOwnerOfId(id);

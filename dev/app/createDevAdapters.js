@@ -39,9 +39,11 @@ function loadPhoneAdapters() {
   };
 }
 
-function connectToEmulators({ auth, db, functions }) {
+function connectToEmulators({ auth, stagingAuth, db, functions }) {
   const { host, ports } = addresses;
-  connectAuthEmulator(auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
+  for (const instance of [auth, stagingAuth]) {
+    connectAuthEmulator(instance, `http://${host}:${ports.auth}`, { disableWarnings: true });
+  }
   connectFirestoreEmulator(db, host, ports.firestore);
   connectFunctionsEmulator(functions, host, ports.functions);
 }
@@ -63,6 +65,7 @@ export function createDevAdapters() {
     ...platformAdapters,
     settings,
     auth: firebase.auth,
+    stagingAuth: firebase.stagingAuth,
     backend,
     crashReporter: { reportError: (error) => console.error(error) },
     positionProvider: fakePositionProvider,

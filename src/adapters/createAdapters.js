@@ -21,6 +21,7 @@ export function createAdapters(settings) {
   return {
     settings,
     auth: firebase.auth,
+    stagingAuth: firebase.stagingAuth,
     backend,
     crashReporter,
     MapView: NativeMapView,

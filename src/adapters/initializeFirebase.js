@@ -1,5 +1,5 @@
 import { initializeApp } from 'firebase/app';
-import { initializeAuth } from 'firebase/auth';
+import { initializeAuth, inMemoryPersistence } from 'firebase/auth';
 import { getFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 
@@ -7,6 +7,10 @@ export function initializeFirebase(options, persistence) {
   const app = initializeApp(options);
   return {
     auth: initializeAuth(app, { persistence }),
+    // A sign-in cannot be cancelled, so it runs here and is copied to `auth` only if it is in time.
+    stagingAuth: initializeAuth(initializeApp(options, 'staging'), {
+      persistence: inMemoryPersistence,
+    }),
     db: getFirestore(app),
     functions: getFunctions(app),
   };

@@ -28,6 +28,7 @@ const EXPECTED_ACCESS = [
   ['journeys/j1', 'user_id', { get: OWNER, list: OWNER, update: OWNER, delete: OWNER }],
   ['posts/visible', 'state', { get: ALL, list: ALL, delete: OWNER }],
   ['posts/hidden', 'author_id', { get: CURATOR_AND_OWNER, list: CURATOR_AND_OWNER, delete: OWNER }],
+  ['location_ratings/l1', 'rating_count', { get: ALL }],
   ['follows/owner_third', 'follower_id', { get: ALL, list: ALL, ...OWNER_WRITES }],
   ['blocks/owner_blocked', 'blocker_id', { get: OWNER, list: OWNER, ...OWNER_WRITES }],
   [

@@ -29,6 +29,7 @@ export const DOCUMENTS = {
   'journeys/j1': { user_id: 'owner', title: 'Spies', is_saved: false, plan: [] },
   'posts/visible': { author_id: 'owner', state: 'visible' },
   'posts/hidden': { author_id: 'owner', state: 'hidden' },
+  'location_ratings/l1': { rating_count: 1, rating_average: 5 },
   'follows/owner_third': { follower_id: 'owner', followee_id: 'third', created_at: createdAt },
   'blocks/owner_blocked': { blocker_id: 'owner', blocked_id: 'blocked', created_at: createdAt },
   'reports/owner_published': {

@@ -48,7 +48,9 @@ export function defineCallable({ access, schema, options, handle }) {
   async function run(services, { auth, data, rawRequest }) {
     try {
       await authorizeCaller(services.db, auth, access);
-      const context = { ...services, uid: auth?.uid ?? null, ip: rawRequest.ip };
+      // The caller controls every X-Forwarded-For entry but the last.
+      const ip = rawRequest.ips?.at(-1) ?? rawRequest.ip;
+      const context = { ...services, uid: auth?.uid ?? null, ip };
       return toPlainValue((await handle(context, parseInput(schema, data))) ?? {});
     } catch (error) {
       throw TRANSIENT_GRPC_CODES.includes(error.code)
