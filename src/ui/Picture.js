@@ -6,7 +6,14 @@ import { useIsOnline } from '../sync/hooks';
 import { colors } from './theme';
 
 /** Shows `fallback` until the image at `url` has loaded, and whenever it is missing or fails. */
-export default function Picture({ url, fallback, label = '', contentFit = 'cover', style }) {
+export default function Picture({
+  url,
+  fallback,
+  label = '',
+  contentFit = 'cover',
+  onLoad,
+  style,
+}) {
   const { mediaStore } = useServices();
   const isOnline = useIsOnline();
   const [loadedUrl, setLoadedUrl] = useState(null);
@@ -24,7 +31,10 @@ export default function Picture({ url, fallback, label = '', contentFit = 'cover
           accessibilityLabel={label}
           contentFit={contentFit}
           cachePolicy="memory-disk"
-          onLoad={() => setLoadedUrl(url)}
+          onLoad={() => {
+            setLoadedUrl(url);
+            onLoad?.(url);
+          }}
           onError={() => setFailure({ url, isOnline })}
           style={StyleSheet.absoluteFill}
         />
