@@ -1,1 +1,2 @@
-export {};
+export { expireJourneys } from './expireJourneys.js';
+export { generateJourney } from './generateJourney.js';

@@ -1,1 +1,1 @@
-export {};
+export { saveRoute } from './saveRoute.js';

@@ -1,0 +1,96 @@
+import { getBoundsOfCircle, getDistanceMeters } from '@setward/domain/geo';
+import { JOURNEY_RADIUS_METERS } from '@setward/domain/journeys';
+import chunk from 'lodash/chunk.js';
+import groupBy from 'lodash/groupBy.js';
+import orderBy from 'lodash/orderBy.js';
+import uniqBy from 'lodash/uniqBy.js';
+import { readNearbyPins } from '../catalog/readNearbyPins.js';
+
+export const MAX_CANDIDATE_COUNT = 80;
+// With MAX_CHECKED_STOP_COUNT, these bound a generation at 250 document reads at any catalog size.
+const MAX_LEAF_COUNT = 56;
+const MAX_LINK_COUNT = 110;
+const MAX_CHOSEN_SHOW_LINK_COUNT = 70;
+const MAX_IN_FILTER_VALUES = 30;
+
+export function isEligibleStop(location, center) {
+  return (
+    location.is_visitable !== false && getDistanceMeters(center, location) <= JOURNEY_RADIUS_METERS
+  );
+}
+
+async function readDocuments(query) {
+  return (await query.get()).docs.map((snapshot) => snapshot.data());
+}
+
+async function readAreaPins(db, center) {
+  const pins = [];
+  const options = { maxLeafCount: MAX_LEAF_COUNT };
+  for await (const { pin } of readNearbyPins(db, center, JOURNEY_RADIUS_METERS, options)) {
+    pins.push(pin);
+  }
+  return pins;
+}
+
+// A pin names only its two best-known shows, so the chosen shows are looked up in the links.
+async function readChosenShowLinks(db, center, showTitles) {
+  const { south, west, north, east } = getBoundsOfCircle(center, JOURNEY_RADIUS_METERS);
+  const linksInLatitudeRange = db
+    .collection('location_shows')
+    .where('state', '==', 'published')
+    .where('location.lat', '>=', south)
+    .where('location.lat', '<=', north);
+  const [minLng, maxLng] = west <= east ? [west, east] : [-180, 180];
+  const areaLinks = linksInLatitudeRange
+    .where('location.lng', '>=', minLng)
+    .where('location.lng', '<=', maxLng);
+  const linkLists = await Promise.all(
+    showTitles.map((title) =>
+      readDocuments(
+        areaLinks
+          .where('show.title', '==', title)
+          .limit(Math.floor(MAX_CHOSEN_SHOW_LINK_COUNT / showTitles.length)),
+      ),
+    ),
+  );
+  return linkLists.flat();
+}
+
+/** Reads at most `maxCount` links that describe a scene, for the first of `locations` first. */
+async function readSceneLinks(db, locations, maxCount) {
+  const links = [];
+  for (const group of chunk(locations, MAX_IN_FILTER_VALUES)) {
+    if (links.length < maxCount) {
+      const ids = group.map(({ id }) => id);
+      const query = db
+        .collection('location_shows')
+        .where('location_id', 'in', ids)
+        .where('scene_note', '>', '');
+      links.push(...(await readDocuments(query.limit(maxCount - links.length))));
+    }
+  }
+  return orderBy(links, 'show.popularity', 'desc');
+}
+
+/**
+ * Returns the summaries of the locations that the model may use: those of `showTitles` first, then
+ * the best known. Each has `links`, the chosen shows' first.
+ */
+export async function findCandidates(db, center, showTitles) {
+  const [pins, chosenLinks] = await Promise.all([
+    readAreaPins(db, center),
+    readChosenShowLinks(db, center, showTitles),
+  ]);
+  const rankedLocations = [chosenLinks.map((link) => link.location), pins].flatMap((locations) =>
+    orderBy(locations, 'popularity', 'desc'),
+  );
+  const candidates = uniqBy(rankedLocations, 'id')
+    .filter((location) => isEligibleStop(location, center))
+    .slice(0, MAX_CANDIDATE_COUNT);
+  const sceneLinks = await readSceneLinks(db, candidates, MAX_LINK_COUNT - chosenLinks.length);
+  const linksByLocationId = groupBy([...chosenLinks, ...sceneLinks], 'location_id');
+  return candidates.map((location) => ({
+    ...location,
+    links: uniqBy(linksByLocationId[location.id], 'show_id'),
+  }));
+}
