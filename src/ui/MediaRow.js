@@ -4,18 +4,27 @@ import { cardStyle, spacing } from './theme';
 import Touchable from './Touchable';
 
 /** A card with a `picture`, a `title` and more lines as children. `action` holds its own buttons. */
-export default function MediaRow({ picture, title, caption, action, onPress, style, children }) {
+export default function MediaRow({
+  picture,
+  title,
+  caption,
+  numberOfLines = 2,
+  action,
+  onPress,
+  style,
+  children,
+}) {
   const Container = onPress ? Touchable : View;
   return (
     <View style={[styles.row, style]}>
       <Container onPress={onPress} style={[styles.main, action && styles.besideAction]}>
         {picture}
         <View style={styles.text}>
-          <AppText variant="label" numberOfLines={2}>
+          <AppText variant="label" numberOfLines={numberOfLines}>
             {title}
           </AppText>
           {Boolean(caption) && (
-            <AppText variant="secondary" numberOfLines={2}>
+            <AppText variant="secondary" numberOfLines={numberOfLines}>
               {caption}
             </AppText>
           )}
