@@ -78,7 +78,7 @@ export const publishPost = defineCallable({
   schema: publishPostSchema,
   handle(context, input) {
     const { db, mediaStore, uid } = context;
-    const foreignIndex = input.photos.findIndex((url) => !mediaStore.isOwnUrl(uid, url));
+    const foreignIndex = input.photos.findIndex((url) => !mediaStore.isOwnUrl(uid, url, 'posts'));
     if (foreignIndex !== -1) {
       const message = `photos[${foreignIndex}] is not an upload of user ${uid}`;
       throw createError('permission-denied', 'post_photo_not_owned', message);

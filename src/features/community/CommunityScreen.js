@@ -1,0 +1,105 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { selectIsCollectionLoading } from '../../sync/selectors';
+import { selectUid } from '../../sync/userDataSlice';
+import Button from '../../ui/Button';
+import EmptyState from '../../ui/EmptyState';
+import IconButton from '../../ui/IconButton';
+import Screen from '../../ui/Screen';
+import SegmentedControl from '../../ui/SegmentedControl';
+import Skeleton from '../../ui/Skeleton';
+import { colors, radii, spacing } from '../../ui/theme';
+import { selectDrafts, selectFollowedIds } from './communitySelectors';
+import FeedList from './components/FeedList';
+import SuggestedProfiles from './components/SuggestedProfiles';
+import { useFeed } from './hooks/useFeed';
+import { openCompose } from './openCompose';
+import { getAuthorFilters, RECENT_FILTERS } from './services/feedFilters';
+
+const FEED_NAMES = ['following', 'recent'];
+
+function FollowingFeed({ uid }) {
+  const followedIds = useSelector(selectFollowedIds);
+  const isLoading = useSelector((state) => selectIsCollectionLoading(state, 'follows'));
+  const filters = useMemo(() => getAuthorFilters(followedIds), [followedIds]);
+  const feed = useFeed(`following/${uid}`, filters);
+  return (
+    <FeedList
+      feed={feed}
+      emptyState={isLoading ? <Skeleton hasPicture /> : <SuggestedProfiles />}
+    />
+  );
+}
+
+function RecentFeed({ onCompose }) {
+  const { t } = useTranslation();
+  const feed = useFeed('recent', RECENT_FILTERS);
+  const emptyState = (
+    <EmptyState
+      scene="square"
+      message={t('community.feed.recentEmpty')}
+      actionLabel={t('community.compose.open')}
+      onAction={onCompose}
+    />
+  );
+  return <FeedList feed={feed} emptyState={emptyState} />;
+}
+
+export default function CommunityScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const uid = useSelector(selectUid);
+  const draftCount = useSelector((state) => selectDrafts(state).length);
+  const hasFollows = useSelector((state) => selectFollowedIds(state).length > 0);
+  // The default is fixed at mount, so that a first follow does not replace the feed being read.
+  const [defaultFeedName] = useState(hasFollows ? 'following' : 'recent');
+  const feedName = FEED_NAMES.find((name) => name === route.params?.feed) ?? defaultFeedName;
+  const composePost = () => dispatch(openCompose({ feed: 'recent' }));
+
+  const draftsButton = draftCount > 0 && (
+    <Button
+      variant="link"
+      label={t('community.draft.count', { count: draftCount })}
+      onPress={() => navigation.navigate('MyPosts')}
+      style={styles.drafts}
+    />
+  );
+  return (
+    <Screen isTab isScrollable={false} title={t('community.title')} actions={draftsButton}>
+      <SegmentedControl
+        options={FEED_NAMES.map((value) => ({ value, label: t(`community.feed.name.${value}`) }))}
+        value={feedName}
+        onChange={(feed) => navigation.setParams({ feed })}
+        style={styles.feeds}
+      />
+      {feedName === 'following' ? (
+        <FollowingFeed key={uid} uid={uid} />
+      ) : (
+        <RecentFeed onCompose={composePost} />
+      )}
+      <IconButton
+        icon="create-outline"
+        label={t('community.compose.title')}
+        onPress={composePost}
+        style={styles.compose}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  drafts: { maxWidth: '40%' },
+  feeds: { marginHorizontal: spacing.gutter, marginBottom: spacing.md },
+  compose: {
+    position: 'absolute',
+    right: spacing.gutter,
+    bottom: spacing.gutter,
+    width: 56,
+    height: 56,
+    borderRadius: radii.round,
+    backgroundColor: colors.primary,
+    boxShadow: `0 4px 12px ${colors.scrim}`,
+  },
+});
