@@ -11,7 +11,7 @@ const UPDATE_OPTIONS = {
   accuracy: Location.Accuracy.Balanced,
   distanceInterval: MIN_CHECK_DISTANCE_METERS,
   // Android only; its default for this accuracy is a fix every 3 seconds.
-  timeInterval: 30_000,
+  timeInterval: 15_000,
   // iOS resumes paused updates only when the app is opened again.
   pausesUpdatesAutomatically: false,
 };

@@ -10,16 +10,17 @@ const INVALID_TOKEN_PATTERN =
   /unregistered|not.?registered|BadDeviceToken|ExpiredToken|entity was not found|not a valid FCM registration token/i;
 
 // expo-notifications reads the app's data from the `body` key on both platforms.
-function buildNotification({ token, platform }, { title, message, data, expiresAtMs }, appId) {
+function buildNotification({ token, platform }, { title, message, data, ttlSeconds }, appId) {
   const target = { tokens: [token], platform: RELAY_PLATFORM_CODES[platform], priority: 'high' };
   if (platform === 'android') {
     // On Android `topic` would broadcast, and a top-level title would bypass expo-notifications.
     return {
       ...target,
+      android: { priority: 'high', ttl: `${ttlSeconds}s` },
       data: { title, message, channelId: ALERT_CHANNEL_ID, body: JSON.stringify(data) },
     };
   }
-  const expiration = Math.floor(expiresAtMs / 1000);
+  const expiration = Math.floor(Date.now() / 1000) + ttlSeconds;
   return {
     ...target,
     title,
@@ -81,7 +82,7 @@ export function createPushGateway(
       ),
 
     /**
-     * Sends `{ title, message, data, expiresAtMs }` to each of the user's devices. An invalid token
+     * Sends `{ title, message, data, ttlSeconds }` to each of the user's devices. An invalid token
      * is deleted, and counts in neither `deliveredCount` nor `failureMessages`.
      */
     async send(userId, payload) {

@@ -1,9 +1,8 @@
 import { getDisplayDistance } from '@setward/domain/distanceFormat';
-import { HOUR_MS } from '@setward/domain/time';
 import { createTranslator } from '../core/createTranslator.js';
 
 // A push that is delivered later than this no longer describes where the user is.
-const PUSH_LIFETIME_MS = HOUR_MS;
+const PUSH_TTL_SECONDS = 3600;
 
 const translate = createTranslator({
   en: {
@@ -33,7 +32,7 @@ const translate = createTranslator({
 });
 
 /** Returns the payload of `PushGateway.send` that announces `pin`. */
-export function buildAlertPayload({ pin, distanceMeters, locale, unitSystem, nowMs }) {
+export function buildAlertPayload({ pin, distanceMeters, locale, unitSystem }) {
   const { value, unit } = getDisplayDistance(distanceMeters, unitSystem);
   const distance = new Intl.NumberFormat(locale, { style: 'unit', unit }).format(value);
   const [show] = pin.show_titles;
@@ -41,6 +40,6 @@ export function buildAlertPayload({ pin, distanceMeters, locale, unitSystem, now
     title: pin.name,
     message: translate(locale, show ? 'withShow' : 'withoutShow', { show, distance }),
     data: { locationId: pin.id },
-    expiresAtMs: nowMs + PUSH_LIFETIME_MS,
+    ttlSeconds: PUSH_TTL_SECONDS,
   };
 }

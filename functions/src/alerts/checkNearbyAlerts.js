@@ -63,10 +63,7 @@ export const checkNearbyAlerts = defineCallable({
     const alert = toStoredAlert(alerts.at(-1));
     try {
       const distanceMeters = getDistanceMeters(fix, pin);
-      await sendAlert(
-        context,
-        buildAlertPayload({ pin, distanceMeters, locale, unitSystem, nowMs: reply.checked_at }),
-      );
+      await sendAlert(context, buildAlertPayload({ pin, distanceMeters, locale, unitSystem }));
     } catch (error) {
       await quotaReference.update({ alerts: FieldValue.arrayRemove(alert) });
       throw error;

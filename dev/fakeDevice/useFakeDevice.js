@@ -1,0 +1,6 @@
+import { useSyncExternalStore } from 'react';
+import { fakeDevice } from './fakeDevice';
+
+export function useFakeDevice() {
+  return useSyncExternalStore(fakeDevice.subscribe, fakeDevice.getState);
+}
