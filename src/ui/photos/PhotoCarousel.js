@@ -12,7 +12,7 @@ import { usePhotoViewer } from './usePhotoViewer';
  * Swipeable `photos` (`[{ url, credit?, scene? }]`) that open full screen. `style` sets the size.
  * A parent that passes `onIndexChange` renders the counter itself.
  */
-export default function PhotoCarousel({ photos, onIndexChange, style }) {
+export default function PhotoCarousel({ photos, onIndexChange, onPhotoLoad, style }) {
   const { t } = useTranslation();
   const openPhotos = usePhotoViewer();
   const [currentIndex, setCurrentIndex] = useState(0);
@@ -27,7 +27,7 @@ export default function PhotoCarousel({ photos, onIndexChange, style }) {
             onPress={() => openPhotos({ photos, index })}
             style={styles.page}
           >
-            <Photo photo={photo} />
+            <Photo photo={photo} onLoad={onPhotoLoad} />
           </Touchable>
         )}
       />

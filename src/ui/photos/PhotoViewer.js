@@ -12,6 +12,7 @@ import Photo from './Photo';
 import PhotoCounter from './PhotoCounter';
 import PhotoPager from './PhotoPager';
 import { photoViewerClosed, photoViewerSlice } from './photoViewerSlice';
+import { usePhotoCredit } from './usePhotoCredit';
 import ZoomableView from './ZoomableView';
 
 function PhotoModal({ photos, initialIndex }) {
@@ -21,7 +22,7 @@ function PhotoModal({ photos, initialIndex }) {
   const pagerRef = useRef(null);
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
   const [zoomedIndex, setZoomedIndex] = useState(null);
-  const { credit } = photos[currentIndex];
+  const { creditText, onPhotoLoad } = usePhotoCredit(photos[currentIndex]);
   const closeViewer = () => dispatch(photoViewerClosed());
 
   // A notification or a link can open another screen below the modal.
@@ -67,6 +68,7 @@ function PhotoModal({ photos, initialIndex }) {
                 photo={photo}
                 label={t('photos.position', { position: index + 1, total: photos.length })}
                 contentFit="contain"
+                onLoad={onPhotoLoad}
                 style={styles.viewer}
               />
             </ZoomableView>
@@ -85,7 +87,7 @@ function PhotoModal({ photos, initialIndex }) {
           <View style={[styles.footer, { paddingBottom: bottom + spacing.sm }]}>
             {renderStepButton(currentIndex - 1, 'chevron-back', t('photos.previous'))}
             <AppText variant="secondary" color="body" align="center" style={styles.credit}>
-              {Boolean(credit) && t('photos.credit', { credit })}
+              {creditText}
             </AppText>
             {renderStepButton(currentIndex + 1, 'chevron-forward', t('photos.next'))}
           </View>

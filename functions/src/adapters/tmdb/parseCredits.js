@@ -23,6 +23,7 @@ const RANKED_JOBS = [
   'Costume Design',
   'Story',
   'Music',
+  'Songs',
   'Executive Producer',
   'Art Direction',
   'Casting',

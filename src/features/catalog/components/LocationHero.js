@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../../ui/AppText';
+import Hero from '../../../ui/Hero';
+import PhotoCarousel from '../../../ui/photos/PhotoCarousel';
+import PhotoCounter from '../../../ui/photos/PhotoCounter';
+import { usePhotoCredit } from '../../../ui/photos/usePhotoCredit';
+import { spacing } from '../../../ui/theme';
+import { useLocationCaption } from '../hooks/useLocationCaption';
+import LocationPicture from './LocationPicture';
+
+const HERO_HEIGHT = 330;
+
+/** The carousel, name and caption at the top of a location's page. */
+export default function LocationHero({ location }) {
+  const caption = useLocationCaption(location, { hasCountry: true });
+  const [photoIndex, setPhotoIndex] = useState(0);
+  const photos = location.photos.map((url, index) => ({
+    url,
+    credit: location.photo_credits[index],
+    scene: location.artwork ?? location.category,
+  }));
+  const { creditText, onPhotoLoad } = usePhotoCredit(photos[photoIndex]);
+  const picture =
+    photos.length > 0 ? (
+      <PhotoCarousel
+        photos={photos}
+        onIndexChange={setPhotoIndex}
+        onPhotoLoad={onPhotoLoad}
+        style={styles.fill}
+      />
+    ) : (
+      <LocationPicture location={location} style={styles.fill} />
+    );
+  return (
+    <Hero picture={picture} height={HERO_HEIGHT}>
+      <View style={styles.row}>
+        <AppText role="heading" variant="display" style={styles.fill}>
+          {location.name}
+        </AppText>
+        <PhotoCounter index={photoIndex} photoCount={photos.length} style={styles.counter} />
+      </View>
+      <View style={styles.row}>
+        <AppText variant="secondary" style={styles.caption}>
+          {caption}
+        </AppText>
+        <AppText variant="caption" align="right" numberOfLines={1} style={styles.credit}>
+          {creditText}
+        </AppText>
+      </View>
+    </Hero>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
+  counter: { marginBottom: 6 },
+  caption: { flexShrink: 1 },
+  credit: { flex: 1, minWidth: '28%' },
+});

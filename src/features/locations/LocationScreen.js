@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { useRecords } from '../../sync/hooks';
+import { getLocationLinksSpec } from '../catalog/catalogSpecs';
+import PageState from '../catalog/components/PageState';
+import { usePageRecord } from '../catalog/hooks/usePageRecord';
+import { selectSavedLocations } from '../catalog/savedPages';
+import { LOCATION_PAGE } from '../catalog/services/savedPageTypes';
+import LocationPage from './components/LocationPage';
+
+export default function LocationScreen({ route }) {
+  const { locationId } = route.params;
+  const { t } = useTranslation();
+  const query = usePageRecord(LOCATION_PAGE, locationId);
+  const linksQuery = useRecords(getLocationLinksSpec(locationId));
+  const savedName = useSelector((state) => selectSavedLocations(state)[locationId]?.name);
+
+  // The rules let a curator read a location in any state.
+  return query.data?.state === 'published' ? (
+    <LocationPage key={locationId} location={query.data} linksQuery={linksQuery} />
+  ) : (
+    <PageState
+      query={query}
+      title={savedName ?? t('catalog.unknownLocation')}
+      unavailableMessage={t('locations.unavailable')}
+    />
+  );
+}

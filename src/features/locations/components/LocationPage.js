@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue } from 'react';
+import { useTranslation } from 'react-i18next';
+import Button from '../../../ui/Button';
+import ButtonRow from '../../../ui/ButtonRow';
+import HeroScreen from '../../../ui/HeroScreen';
+import LinksPlaceholder from '../../catalog/components/LinksPlaceholder';
+import LocationBody, { VISIBLE_LINK_COUNT } from '../../catalog/components/LocationBody';
+import LocationHero from '../../catalog/components/LocationHero';
+import ShareButton from '../../catalog/components/ShareButton';
+import { usePageNavigation } from '../../catalog/hooks/usePageNavigation';
+import { openDirections } from '../../catalog/services/openDirections';
+import FavoriteButton from '../../favorites/components/FavoriteButton';
+import AddToRouteButton from '../../routes/components/AddToRouteButton';
+import LocationMap from './LocationMap';
+import LocationSource from './LocationSource';
+import NearbyLocations from './NearbyLocations';
+
+export default function LocationPage({ location, linksQuery }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { openShow } = usePageNavigation();
+  // The map and the lists below it are left out of the first frame.
+  const hasLowerSections = useDeferredValue(true, false);
+  return (
+    <HeroScreen
+      title={location.name}
+      hero={<LocationHero location={location} />}
+      actions={
+        <>
+          <ShareButton
+            message={t('locations.shareMessage', { name: location.name })}
+            appPath={`locations/${location.id}`}
+          />
+          <FavoriteButton location={location} variant="floating" />
+        </>
+      }
+      footer={
+        <ButtonRow>
+          <Button
+            icon="navigate"
+            label={t('catalog.directions')}
+            onPress={() => openDirections(location)}
+          />
+          <AddToRouteButton location={location} />
+        </ButtonRow>
+      }
+    >
+      <LocationBody
+        location={location}
+        links={linksQuery.data}
+        linksPlaceholder={
+          <LinksPlaceholder
+            query={linksQuery}
+            rowCount={Math.min(location.show_count, VISIBLE_LINK_COUNT)}
+          />
+        }
+        onShowPress={openShow}
+        onSeeAllShows={() => navigation.push('LocationShows', { locationId: location.id })}
+      />
+      {hasLowerSections && (
+        <>
+          <LocationMap location={location} />
+          <NearbyLocations location={location} />
+          <LocationSource location={location} />
+        </>
+      )}
+    </HeroScreen>
+  );
+}

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import HorizontalList from '../../../ui/HorizontalList';
+import Section from '../../../ui/Section';
+import { sizes, spacing } from '../../../ui/theme';
+import LinksPlaceholder from '../../catalog/components/LinksPlaceholder';
+import LocationCard from '../../catalog/components/LocationCard';
+import SceneNote from '../../catalog/components/SceneNote';
+import { usePageNavigation } from '../../catalog/hooks/usePageNavigation';
+import FavoriteButton from '../../favorites/components/FavoriteButton';
+
+const MAX_CARD_COUNT = 8;
+const CARD_WIDTH = 216;
+const NOTE_LINE_COUNT = 4;
+
+export default function ShowLocations({ show, linksQuery }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { openLocation } = usePageNavigation();
+  const fullWidth = Math.min(useSafeAreaFrame().width, sizes.maxContentWidth) - 2 * spacing.gutter;
+  const isSingle = show.location_count === 1;
+  return (
+    <Section
+      title={t('shows.filmingLocations')}
+      actionLabel={t('common.seeAll', { total: show.location_count })}
+      onAction={isSingle ? undefined : () => navigation.push('ShowLocations', { showId: show.id })}
+    >
+      {linksQuery.data ? (
+        <HorizontalList>
+          {linksQuery.data.slice(0, MAX_CARD_COUNT).map((link) => (
+            <LocationCard
+              key={link.id}
+              location={link.location}
+              width={isSingle ? fullWidth : CARD_WIDTH}
+              action={<FavoriteButton location={link.location} variant="floating" />}
+              onPress={openLocation}
+            >
+              <SceneNote link={link} numberOfLines={isSingle ? undefined : NOTE_LINE_COUNT} />
+            </LocationCard>
+          ))}
+        </HorizontalList>
+      ) : (
+        <LinksPlaceholder query={linksQuery} rowCount={2} />
+      )}
+    </Section>
+  );
+}
