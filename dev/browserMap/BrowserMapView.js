@@ -17,6 +17,7 @@ import {
   NO_PADDING,
   ROUTE_LINE_WIDTH,
 } from '../../src/ui/map/mapTheme';
+import Basemap from './Basemap';
 import BrowserMarker from './BrowserMarker';
 import { getCamera, getContainerCenter, getNearestCopy } from './leafletCamera';
 
@@ -123,6 +124,7 @@ export default function BrowserMapView({
   return (
     <>
       <div ref={containerRef} data-testid="map" style={CONTAINER_STYLE} />
+      {map && <Basemap map={map} markers={markers} padding={padding} />}
       {map &&
         markers.map((marker) => (
           <BrowserMarker key={marker.key} map={map} marker={marker} centerLng={centerLng} />

@@ -12,3 +12,37 @@
     transform: scale(0.8);
   }
 }
+
+/* At a fractional zoom, adjacent tiles would otherwise show an antialiased seam. */
+.leaflet-container canvas.leaflet-tile {
+  width: 257px !important;
+  height: 257px !important;
+}
+
+/* Generated content keeps the basemap's text out of the page's text, as a phone's map does. */
+.map-label > div::before,
+.map-credit::before {
+  content: attr(data-text);
+}
+
+.map-label > div {
+  position: absolute;
+  white-space: nowrap;
+  transform: translate(-50%, -50%);
+}
+
+.map-credit {
+  position: absolute;
+  left: 12px;
+  padding: 2px;
+  font-size: 7.5px;
+  white-space: nowrap;
+  opacity: 0.7;
+  pointer-events: none;
+}
+
+.map-credit-vertical {
+  left: 0;
+  writing-mode: vertical-rl;
+  rotate: 180deg;
+}

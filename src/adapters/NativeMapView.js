@@ -1,9 +1,9 @@
+import { getProjectedCenter } from '@setward/domain/camera';
 import { MAX_MAP_ZOOM } from '@setward/domain/tiles';
 import { getRegionViewport } from '@setward/domain/viewport';
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { Circle, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
-import { getProjectedCenter } from '../ui/map/camera';
 import {
   CAMERA_ANIMATION_MS,
   CIRCLE_LINE_WIDTH,

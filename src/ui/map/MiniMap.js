@@ -1,3 +1,4 @@
+import { fitCamera } from '@setward/domain/camera';
 import { getBoundsOfCircle, getBoundsOfPoints } from '@setward/domain/geo';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../core/services';
 import { cardStyle, radii } from '../theme';
 import Touchable from '../Touchable';
-import { fitCamera } from './camera';
 import { mapColors } from './mapTheme';
 import { createPinMarker, createPositionMarker, createStopMarker } from './markers';
 import { useLayoutSize } from './useLayoutSize';

@@ -1,9 +1,8 @@
 // A camera is { center, zoom }. A size is { width, height } in density-independent pixels.
-import { getBoundsCenter, getLongitudeSpan, wrapLongitude } from '@setward/domain/geo';
-import { MAX_MAP_ZOOM } from '@setward/domain/tiles';
-import { projectPoint, TILE_SIZE_PIXELS } from '@setward/domain/viewport';
-import clamp from 'lodash/clamp';
-import { NO_PADDING } from './mapTheme';
+import clamp from 'lodash/clamp.js';
+import { EARTH_RADIUS_METERS, getBoundsCenter, getLongitudeSpan, wrapLongitude } from './geo.js';
+import { MAX_MAP_ZOOM } from './tiles.js';
+import { projectPoint, TILE_SIZE_PIXELS } from './viewport.js';
 
 function unprojectLatitude(y) {
   return (Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) * 180) / Math.PI;
@@ -11,6 +10,16 @@ function unprojectLatitude(y) {
 
 function projectLatitude(lat) {
   return projectPoint({ lat, lng: 0 }).y;
+}
+
+/** The inverse of projectPoint. */
+export function unprojectPoint({ x, y }) {
+  return { lat: unprojectLatitude(y), lng: (x - 0.5) * 360 };
+}
+
+export function getMetersPerPixel(lat, zoom) {
+  const parallelMeters = 2 * Math.PI * EARTH_RADIUS_METERS * Math.cos((lat * Math.PI) / 180);
+  return parallelMeters / (TILE_SIZE_PIXELS * 2 ** zoom);
 }
 
 /** Returns the point that a Mercator map draws in the middle of `bounds`. */
@@ -34,7 +43,7 @@ export function fitCamera(bounds, size, { marginPixels = 36, maxZoom = MAX_MAP_Z
 }
 
 /** Returns the bounds of an area of `size` around the camera's center, extended by `padding`. */
-export function getCameraBounds({ center, zoom }, size, padding = NO_PADDING) {
+export function getCameraBounds({ center, zoom }, size, padding = { top: 0, bottom: 0 }) {
   const worldPixels = TILE_SIZE_PIXELS * 2 ** zoom;
   const y = projectLatitude(center.lat);
   const northY = y - (size.height / 2 + padding.top) / worldPixels;
