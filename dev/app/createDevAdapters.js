@@ -16,6 +16,7 @@ import { createFakeBackgroundLocation } from '../fakeDevice/createFakeBackground
 import { fakePositionProvider } from '../fakeDevice/fakePositionProvider';
 import { createFakeMediaStore } from '../fakeMedia/createFakeMediaStore';
 import { createFakePushGateway } from '../fakePush/createFakePushGateway';
+import { addBackendIndexGuard } from '../indexGuard/addBackendIndexGuard';
 import { IS_BROWSER, stackAddresses as addresses } from './stackAddresses';
 
 // Each platform's modules are loaded with require(), because they fail on the other platform.
@@ -59,7 +60,7 @@ export function createDevAdapters() {
   });
   const firebase = initializeFirebase(settings.firebase, authPersistence);
   connectToEmulators(firebase);
-  const backend = createBackend(firebase);
+  const backend = addBackendIndexGuard(createBackend(firebase));
   const context = { addresses, backend, settings };
   return {
     ...platformAdapters,

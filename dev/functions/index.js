@@ -2,8 +2,11 @@ import './disableMetadataLookup.js';
 import { createAdapters } from '../../functions/src/adapters/createAdapters.js';
 import { createFunctions } from '../../functions/src/createFunctions.js';
 import { createFakePurchaseVerifiers } from '../fakeBilling/createFakePurchaseVerifiers.js';
+import { installAdminIndexGuard } from '../indexGuard/installAdminIndexGuard.js';
 import { getStackAddresses } from '../stack/environment.js';
 import { getDevSettings } from './getDevSettings.js';
+
+installAdminIndexGuard();
 
 const functions = createFunctions(() => {
   const addresses = getStackAddresses();

@@ -1,5 +1,6 @@
 import get from 'lodash/get';
 import orderBy from 'lodash/orderBy';
+import { addBackendIndexGuard } from '../../dev/indexGuard/addBackendIndexGuard';
 import { createAppError } from '../core/errors';
 import { applyChange } from '../sync/userDataSlice';
 
@@ -68,7 +69,7 @@ export function createFakeBackend(initialRecords = {}) {
     return () => listeners.delete(listener);
   }
 
-  return {
+  return addBackendIndexGuard({
     findRecords,
     applyServerChange,
     getListenerCount: () => recordListeners.size,
@@ -96,5 +97,5 @@ export function createFakeBackend(initialRecords = {}) {
     onRequestFailure() {},
     checkReachability: async () => true,
     async resetConnection() {},
-  };
+  });
 }
