@@ -1,17 +1,10 @@
-import { readdirSync, readFileSync } from 'node:fs';
 import AxeBuilder from '@axe-core/playwright';
-import merge from 'lodash/merge.js';
+import { readTranslations } from '../../dev/i18n/readTranslations.js';
 import { ROOT_DIRECTORY } from '../../dev/stack/environment.js';
 import { createTranslator } from '../../functions/src/core/createTranslator.js';
 import { test as base, expect } from '../support/fixtures.js';
 
-const MESSAGE_DIRECTORY = `${ROOT_DIRECTORY}src/i18n/messages/`;
-const messages = merge(
-  {},
-  ...readdirSync(MESSAGE_DIRECTORY).map((name) =>
-    JSON.parse(readFileSync(MESSAGE_DIRECTORY + name, 'utf8')),
-  ),
-);
+const messages = readTranslations();
 const translate = createTranslator(messages);
 
 const RAW_TEXT_PATTERN = new RegExp(

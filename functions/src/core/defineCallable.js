@@ -61,6 +61,7 @@ export function defineCallable({ access, schema, options, handle }) {
 
   return {
     access,
+    schema,
     run,
     build: (getServices, sharedOptions) =>
       onCall({ ...sharedOptions, ...options }, (request) => run(getServices(), request)),

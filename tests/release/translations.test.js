@@ -1,0 +1,111 @@
+import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import { test } from 'node:test';
+import { LOCALES } from '@setward/domain/enums';
+import escapeRegExp from 'lodash/escapeRegExp.js';
+import mapValues from 'lodash/mapValues.js';
+import uniq from 'lodash/uniq.js';
+import { globSync } from 'tinyglobby';
+import { readTranslations } from '../../dev/i18n/readTranslations.js';
+import { ROOT_DIRECTORY } from '../../dev/stack/environment.js';
+
+const PLURAL_SUFFIX = /_(one|many|other)$/;
+
+function flattenMessages(messages, prefix = '') {
+  return Object.entries(messages).flatMap(([name, value]) =>
+    typeof value === 'string'
+      ? [[prefix + name, value]]
+      : flattenMessages(value, `${prefix}${name}.`),
+  );
+}
+
+function findCaptures(text, pattern) {
+  return uniq([...text.matchAll(pattern)].map((match) => match[1])).sort();
+}
+
+const translations = readTranslations();
+const textsByLocale = mapValues(translations, (messages) =>
+  Object.fromEntries(flattenMessages(messages)),
+);
+const keys = uniq(Object.keys(textsByLocale.en).map((key) => key.replace(PLURAL_SUFFIX, '')));
+const sourceText = globSync(['src/**/*.js', 'functions/{src,domain}/**/*.js'], {
+  cwd: ROOT_DIRECTORY,
+  absolute: true,
+  ignore: ['**/*.test.js', '**/testing/**', '**/node_modules/**'],
+})
+  .map((path) => readFileSync(path, 'utf8').replace(/^\s*(\/\/|\/?\*).*$/gm, ''))
+  .join('\n');
+
+// A key in the source is a string literal, or a template whose expressions stand for any name.
+const keyExpressions = findCaptures(
+  sourceText,
+  new RegExp(
+    `['"\`]((?:${Object.keys(translations.en).join('|')})\\.(?:[\\w.-]|\\$\\{[^}]+\\})+)['"\`]`,
+    'g',
+  ),
+);
+const keyPatterns = keyExpressions.map(
+  (expression) =>
+    new RegExp(
+      `^${expression
+        .split(/\$\{[^}]+\}/)
+        .map(escapeRegExp)
+        .join('([\\w.-]+)')}(?:$|\\.)`,
+    ),
+);
+const sourceWords = new Set(sourceText.match(/[\w-]+/g));
+
+function isKeyUsed(key) {
+  return keyPatterns.some((pattern) =>
+    pattern
+      .exec(key)
+      ?.slice(1)
+      .flatMap((path) => path.split('.'))
+      .every((name) => sourceWords.has(name)),
+  );
+}
+
+test('every key that the source names is translated', () => {
+  assert.deepEqual(
+    keyExpressions.filter((_, index) => !keys.some((key) => keyPatterns[index].test(key))),
+    [],
+  );
+});
+
+test('every error reason is translated', () => {
+  const reasons = findCaptures(sourceText, /create(?:App)?Error\(\s*[^,()]+,\s*'(\w+)'/g);
+  assert.ok(reasons.includes('sign_in_required'));
+  assert.deepEqual(
+    reasons.filter((reason) => !keys.includes(`errors.${reason}`)),
+    [],
+  );
+});
+
+test('every translated key is used', () => {
+  assert.deepEqual(
+    keys.filter((key) => !isKeyUsed(key)),
+    [],
+  );
+});
+
+for (const locale of LOCALES) {
+  const texts = textsByLocale[locale];
+
+  test(`${locale} has the English keys, in its own plural categories`, () => {
+    const { pluralCategories } = new Intl.PluralRules(locale).resolvedOptions();
+    const expectedKeys = keys.flatMap((key) =>
+      key in textsByLocale.en ? [key] : pluralCategories.map((category) => `${key}_${category}`),
+    );
+    assert.deepEqual(Object.keys(texts).sort(), expectedKeys.sort());
+  });
+
+  test(`${locale} has the English placeholders and no empty text`, () => {
+    // A singular form can spell its count as a word.
+    const getPlaceholders = (text) => findCaptures(text, /\{\{(?!count\b)(\w+)/g);
+    for (const [key, text] of Object.entries(texts)) {
+      const englishText = textsByLocale.en[key.replace(PLURAL_SUFFIX, '_other')];
+      assert.notEqual(text, '', key);
+      assert.deepEqual(getPlaceholders(text), getPlaceholders(englishText), key);
+    }
+  });
+}
