@@ -1,0 +1,17 @@
+import { simpleParser } from 'mailparser';
+import { SMTPServer } from 'smtp-server';
+
+/** Returns an SMTP server that calls `onMessage({ from, to, subject, text, html })` per mail. */
+export function createSmtpServer(onMessage) {
+  return new SMTPServer({
+    authOptional: true,
+    disabledCommands: ['STARTTLS'],
+    disableReverseLookup: true,
+    onData(stream, session, callback) {
+      simpleParser(stream).then(({ from, to, subject, text, html }) => {
+        onMessage({ from: from?.text, to: to?.text, subject, text, html });
+        callback();
+      }, callback);
+    },
+  });
+}
