@@ -1,4 +1,4 @@
-import { getCollectionSelector, selectUid } from '../../sync/userDataSlice';
+import { getCollectionSelector, selectIsUserDataLoaded, selectUid } from '../../sync/userDataSlice';
 
 export function selectUser(state) {
   return getCollectionSelector('users')(state)[selectUid(state)];
@@ -10,4 +10,12 @@ export function selectProfile(state) {
 
 export function selectIsCurator(state) {
   return selectUser(state)?.role === 'curator';
+}
+
+export function selectIsAccountLoaded(state) {
+  return selectIsUserDataLoaded(state) && Boolean(selectUser(state) && selectProfile(state));
+}
+
+export function selectNeedsDisplayName(state) {
+  return selectIsAccountLoaded(state) && !selectProfile(state).display_name;
 }

@@ -1,6 +1,6 @@
 import { navigateTo } from '../../core/navigation';
 import { selectUid } from '../../sync/userDataSlice';
-import { pendingActionChanged } from './sessionSlice';
+import { flowEnded, flowUpdated } from './sessionSlice';
 
 /** Dispatches a serializable `action` now for a member, and after the sign-in for a guest. */
 export function requireAccount(action) {
@@ -8,7 +8,8 @@ export function requireAccount(action) {
     if (selectUid(getState())) {
       dispatch(action);
     } else {
-      dispatch(pendingActionChanged(action));
+      dispatch(flowEnded());
+      dispatch(flowUpdated({ pendingAction: action }));
       dispatch(navigateTo('SignIn'));
     }
   };

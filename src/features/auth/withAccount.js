@@ -1,14 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { selectIsUserDataLoaded, selectUid } from '../../sync/userDataSlice';
+import { selectUid } from '../../sync/userDataSlice';
 import EmptyState from '../../ui/EmptyState';
 import Screen from '../../ui/Screen';
 import Skeleton from '../../ui/Skeleton';
-import { selectIsCurator, selectProfile, selectUser } from './accountSelectors';
-
-function selectIsAccountLoaded(state) {
-  return selectIsUserDataLoaded(state) && Boolean(selectUser(state) && selectProfile(state));
-}
+import { selectIsAccountLoaded, selectIsCurator } from './accountSelectors';
 
 /**
  * Wraps a members-only screen. The screen mounts once per uid, after `selectUser` and

@@ -1,0 +1,38 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import AppText from '../../../ui/AppText';
+import Screen from '../../../ui/Screen';
+import { colors, spacing } from '../../../ui/theme';
+import { selectIsAccountLoaded } from '../accountSelectors';
+import { completeSignInFlow } from '../services/signInFlow';
+
+export default function CompletionStep() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const isFocused = useIsFocused();
+  const canComplete = useSelector(selectIsAccountLoaded) && isFocused;
+
+  useEffect(() => {
+    // The timer lets the navigator finish mounting when a link starts the app on this screen.
+    const timer = canComplete ? setTimeout(() => dispatch(completeSignInFlow())) : undefined;
+    return () => clearTimeout(timer);
+  }, [canComplete, dispatch]);
+
+  return (
+    <Screen title={t('common.signIn')}>
+      <View role="progressbar" aria-label={t('auth.completing')} style={styles.progress}>
+        <ActivityIndicator aria-hidden size="large" color={colors.link} />
+        <AppText color="muted" align="center">
+          {t('auth.completing')}
+        </AppText>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
+});

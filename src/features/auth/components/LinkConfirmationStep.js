@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { selectPendingCount, selectUid } from '../../../sync/userDataSlice';
+import Button from '../../../ui/Button';
+import ErrorNotice from '../../../ui/ErrorNotice';
+import Notice from '../../../ui/Notice';
+import { useRequest } from '../hooks/useRequest';
+import { signInWithCode } from '../signInActions';
+import SignInFrame from './SignInFrame';
+
+/** Someone else's link would sign this device in to their account, so the user confirms it. */
+export default function LinkConfirmationStep({ link, onCancel }) {
+  const { t } = useTranslation();
+  const uid = useSelector(selectUid);
+  const pendingCount = useSelector(selectPendingCount);
+  const [sendRequest, { isLoading, error }] = useRequest();
+  return (
+    <SignInFrame
+      scene="station"
+      palette="teal"
+      title={t('auth.link.title')}
+      message={t('auth.link.message', { email: link.email })}
+    >
+      {uid && <Notice message={t('auth.link.replacesAccount')} />}
+      {pendingCount > 0 && (
+        <Notice tone="offline" message={t('auth.pendingChanges', { count: pendingCount })} />
+      )}
+      <ErrorNotice error={error} />
+      <Button
+        label={t('auth.link.confirm')}
+        isLoading={isLoading}
+        onPress={() => sendRequest((signal) => signInWithCode(link, signal))}
+      />
+      <Button variant="secondary" label={t('common.cancel')} onPress={onCancel} />
+    </SignInFrame>
+  );
+}

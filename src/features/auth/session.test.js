@@ -1,0 +1,87 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { localeSelected } from '../../i18n/localeSlice';
+import { getUserPrefix } from '../../sync/storageKeys';
+import { selectPendingCount, selectUid } from '../../sync/userDataSlice';
+import {
+  advanceTime,
+  createMemberBackend,
+  createTestApp,
+  TEST_UID,
+} from '../../testing/createTestApp';
+import { updateProfile } from './accountCommands';
+import { SIGN_OUT_STEP_TIMEOUT_MS, signOutUser } from './signOutActions';
+
+jest.mock('firebase/auth', () => require('./testing/firebaseAuthMock'));
+
+const USER_SPEC = { collection: 'users', id: TEST_UID };
+
+async function startMemberApp(userFields) {
+  const backend = createMemberBackend({}, userFields);
+  jest.spyOn(backend, 'callFunction');
+  return { backend, ...(await createTestApp({ backend, auth: backend })) };
+}
+
+async function readUserKeys() {
+  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(getUserPrefix(TEST_UID)));
+}
+
+test('stores the language at start and on a change, but not in reply to another device', async () => {
+  const { backend, store } = await startMemberApp({ locale: 'fr' });
+  const getServerLocale = () => backend.findRecords(USER_SPEC)[0].locale;
+  expect(getServerLocale()).toBe('en');
+
+  backend.applyServerChange({ ...USER_SPEC, operation: 'update', fields: { locale: 'es' } });
+  await advanceTime();
+  expect(getServerLocale()).toBe('es');
+
+  store.dispatch(localeSelected('ja'));
+  await advanceTime();
+  expect(getServerLocale()).toBe('ja');
+});
+
+test('calls ensureUser for a missing document, and retries a transient failure', async () => {
+  const { backend, store } = await startMemberApp();
+  backend.callFunction.mockClear().mockRejectedValueOnce({ code: 'unavailable' });
+  backend.applyServerChange({ ...USER_SPEC, operation: 'delete' });
+  await advanceTime(10_000);
+
+  const expectedCall = ['ensureUser', { locale: 'en' }];
+  expect(backend.callFunction.mock.calls).toEqual([expectedCall, expectedCall]);
+  expect(selectPendingCount(store.getState())).toBe(0);
+});
+
+test('signs out and erases the device when another device deletes the account', async () => {
+  const { backend, store } = await startMemberApp();
+  expect(await readUserKeys()).not.toEqual([]);
+  backend.callFunction.mockRejectedValue({
+    code: 'permission-denied',
+    details: { reason: 'account_deleted' },
+  });
+  backend.applyServerChange({ collection: 'profiles', id: TEST_UID, operation: 'delete' });
+  await advanceTime();
+
+  expect(selectUid(store.getState())).toBeNull();
+  expect(await readUserKeys()).toEqual([]);
+});
+
+test('signs out despite a stalled or throwing step, and syncs the queue at the next sign-in', async () => {
+  const { backend, services, setConnected, store } = await startMemberApp();
+  services.signOutSteps.push(
+    () => () => new Promise(() => {}),
+    () => () => {
+      throw new Error('Step failed');
+    },
+  );
+  await setConnected(false);
+  store.dispatch(updateProfile({ bio: 'offline' }));
+  store.dispatch(signOutUser());
+  await advanceTime(SIGN_OUT_STEP_TIMEOUT_MS - 1);
+  expect(selectUid(store.getState())).toBe(TEST_UID);
+  await advanceTime(1);
+  expect(selectUid(store.getState())).toBeNull();
+
+  await setConnected(true);
+  backend.setUser({ uid: TEST_UID });
+  await advanceTime();
+  expect(backend.findRecords({ collection: 'profiles' })[0].bio).toBe('offline');
+});
