@@ -1,0 +1,6 @@
+import { showErrorToast } from '../../../ui/toast';
+
+export function manageSubscription() {
+  return (dispatch, getState, { billingGateway }) =>
+    billingGateway.openSubscriptionSettings().catch(showErrorToast);
+}
