@@ -1,4 +1,5 @@
 import sortBy from 'lodash/sortBy.js';
+import { getDistanceMeters } from './geo.js';
 import { getPlanLimits } from './plans.js';
 import { DAY_MS } from './time.js';
 
@@ -19,6 +20,12 @@ export const JOURNEY_GENRES = [
   'period_drama',
   'family',
 ];
+
+export function isEligibleStop(location, center) {
+  return (
+    location.is_visitable !== false && getDistanceMeters(center, location) <= JOURNEY_RADIUS_METERS
+  );
+}
 
 export function getPlanLocationIds(plan) {
   return plan.flatMap(({ stops }) => stops.map((stop) => stop.location_id));

@@ -1,4 +1,4 @@
-import { getPlanLocationIds, MAX_STOPS_PER_DAY } from '@setward/domain/journeys';
+import { getPlanLocationIds, isEligibleStop, MAX_STOPS_PER_DAY } from '@setward/domain/journeys';
 import { toRecord } from '@setward/domain/records';
 import { idSchema } from '@setward/domain/schemas/common';
 import { findShortestOpenOrder } from '@setward/domain/shortestOrder';
@@ -7,7 +7,6 @@ import { toLocationSummary } from '@setward/domain/summaries';
 import range from 'lodash/range.js';
 import uniq from 'lodash/uniq.js';
 import uniqBy from 'lodash/uniqBy.js';
-import { isEligibleStop } from './findCandidates.js';
 
 // The longest journey has 42 stops; the margin replaces stops that are dropped.
 const MAX_CHECKED_STOP_COUNT = 56;

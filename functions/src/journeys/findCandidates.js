@@ -1,5 +1,5 @@
-import { getBoundsOfCircle, getDistanceMeters } from '@setward/domain/geo';
-import { JOURNEY_RADIUS_METERS } from '@setward/domain/journeys';
+import { getBoundsOfCircle } from '@setward/domain/geo';
+import { isEligibleStop, JOURNEY_RADIUS_METERS } from '@setward/domain/journeys';
 import chunk from 'lodash/chunk.js';
 import groupBy from 'lodash/groupBy.js';
 import orderBy from 'lodash/orderBy.js';
@@ -12,12 +12,6 @@ const MAX_LEAF_COUNT = 56;
 const MAX_LINK_COUNT = 110;
 const MAX_CHOSEN_SHOW_LINK_COUNT = 70;
 const MAX_IN_FILTER_VALUES = 30;
-
-export function isEligibleStop(location, center) {
-  return (
-    location.is_visitable !== false && getDistanceMeters(center, location) <= JOURNEY_RADIUS_METERS
-  );
-}
 
 async function readDocuments(query) {
   return (await query.get()).docs.map((snapshot) => snapshot.data());

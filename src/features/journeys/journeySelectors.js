@@ -1,8 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { getPlanLocationIds } from '@setward/domain/journeys';
+import { getJourneyAllowance, getPlanLocationIds } from '@setward/domain/journeys';
 import orderBy from 'lodash/orderBy';
 import uniq from 'lodash/uniq';
 import { getCollectionSelector, selectUid } from '../../sync/userDataSlice';
+import { selectUser } from '../auth/accountSelectors';
 
 export const selectJourneysById = getCollectionSelector('journeys');
 
@@ -19,6 +20,15 @@ export const selectJourneyLocationIds = createSelector([selectJourneys], (journe
   uniq(journeys.flatMap(({ plan }) => getPlanLocationIds(plan))),
 );
 
-export function selectQuota(state) {
-  return getCollectionSelector('quotas')(state)[selectUid(state)];
+/**
+ * The result of getJourneyAllowance. Reservations are left out, because a
+ * generation that is still running may fail and use nothing.
+ */
+export function selectJourneyAllowance(state, nowMs) {
+  const entries = getCollectionSelector('quotas')(state)[selectUid(state)]?.journeys ?? [];
+  return getJourneyAllowance(
+    entries.filter((entry) => !entry.is_reserved),
+    selectUser(state),
+    nowMs,
+  );
 }

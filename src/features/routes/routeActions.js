@@ -1,6 +1,8 @@
-import { MIN_ROUTE_STOPS } from '@setward/domain/schemas/routes';
+import { MAX_ROUTE_STOPS, MIN_ROUTE_STOPS } from '@setward/domain/schemas/routes';
 import { randomUUID } from 'expo-crypto';
+import difference from 'lodash/difference';
 import isEqual from 'lodash/isEqual';
+import union from 'lodash/union';
 import { navigateTo } from '../../core/navigation';
 import { i18n } from '../../i18n/i18n';
 import { queueWithUndo } from '../../sync/queueWithUndo';
@@ -9,14 +11,14 @@ import { storeLocationSummary } from '../catalog/savedPages';
 import { deleteRoute, saveRoute, showRouteLimit } from './routeCommands';
 import { deleteDraft, saveDraft } from './routeDrafts';
 import {
-  selectDraftsById,
+  EMPTY_ROUTE,
+  selectEditableRoute,
+  selectEditableRoutes,
   selectMaxRouteCount,
   selectRoutes,
   selectRoutesById,
 } from './routeSelectors';
 import { selectRouteName } from './routeText';
-
-export const EMPTY_ROUTE = { name: '', stop_ids: [] };
 
 export function openRouteEditor(routeId = randomUUID()) {
   return navigateTo('RouteEditor', { routeId });
@@ -26,10 +28,37 @@ export function openRouteEditor(routeId = randomUUID()) {
 export function editRoute(routeId, fields) {
   return (dispatch, getState) => {
     const savedRoute = selectRoutesById(getState())[routeId] ?? EMPTY_ROUTE;
-    const route = { ...savedRoute, ...selectDraftsById(getState())[routeId], ...fields };
+    const route = { ...selectEditableRoute(getState(), routeId), ...fields };
     const isUnchanged =
       route.name === savedRoute.name && isEqual(route.stop_ids, savedRoute.stop_ids);
-    dispatch(isUnchanged ? deleteDraft(routeId) : saveDraft({ ...route, id: routeId }));
+    dispatch(isUnchanged ? deleteDraft(routeId) : saveDraft(route));
+  };
+}
+
+export function editStopsWithUndo(routeId, stopIds, message) {
+  return (dispatch, getState) => {
+    const previousIds = selectEditableRoute(getState(), routeId).stop_ids;
+    dispatch(editRoute(routeId, { stop_ids: stopIds }));
+    showToast(message, {
+      actionLabel: i18n.t('common.undo'),
+      onAction() {
+        // Stops that were added while the toast was showing are kept.
+        const addedIds = difference(selectEditableRoute(getState(), routeId).stop_ids, stopIds);
+        dispatch(
+          editRoute(routeId, { stop_ids: union(previousIds, addedIds).slice(0, MAX_ROUTE_STOPS) }),
+        );
+      },
+    });
+  };
+}
+
+/** Discards the edits of a saved route. A route that was never saved stays as a draft. */
+export function discardEdits(routeId) {
+  return (dispatch, getState) => {
+    const { isSaved, hasDraft } = selectEditableRoute(getState(), routeId);
+    if (isSaved && hasDraft) {
+      dispatch(deleteDraft(routeId));
+    }
   };
 }
 
@@ -67,17 +96,37 @@ export function createRoute({ name, stop_ids }) {
   };
 }
 
-/** Appends `location` to an editable route, or to a new draft. */
-export function addStop(location, route = { ...EMPTY_ROUTE, id: randomUUID() }) {
+/** Opens the route that has exactly these `stop_ids`, after creating it if there is none. */
+export function openAsRoute({ name, stop_ids }) {
   return (dispatch, getState) => {
-    const extendedRoute = { ...route, stop_ids: [...route.stop_ids, location.id] };
+    const routeId =
+      selectEditableRoutes(getState()).find((route) => isEqual(route.stop_ids, stop_ids))?.id ??
+      dispatch(createRoute({ name, stop_ids }));
+    if (routeId) {
+      dispatch(openRouteEditor(routeId));
+    }
+  };
+}
+
+/** Changes a route from outside the editor: a saved route is saved again, and a draft stays one. */
+export function updateRoute(routeId, fields) {
+  return (dispatch, getState) => {
+    const route = { ...selectEditableRoute(getState(), routeId), ...fields };
+    dispatch(route.isSaved && !route.hasDraft ? submitRoute(route) : editRoute(routeId, fields));
+  };
+}
+
+/** Appends `location` to a route, or to a new draft when `routeId` is omitted. */
+export function addStop(location, routeId = randomUUID()) {
+  return (dispatch, getState) => {
+    const route = selectEditableRoute(getState(), routeId);
+    const fields = { stop_ids: [...route.stop_ids, location.id] };
     dispatch(storeLocationSummary(location));
-    dispatch(
-      route.isSaved && !route.hasDraft ? submitRoute(extendedRoute) : saveDraft(extendedRoute),
-    );
-    showToast(i18n.t('routes.stopAdded', { name: selectRouteName(getState(), extendedRoute) }), {
+    dispatch(updateRoute(routeId, fields));
+    const name = selectRouteName(getState(), { ...route, ...fields });
+    showToast(i18n.t('routes.stopAdded', { name }), {
       actionLabel: i18n.t('routes.view'),
-      onAction: () => dispatch(openRouteEditor(route.id)),
+      onAction: () => dispatch(openRouteEditor(routeId)),
     });
   };
 }

@@ -11,3 +11,8 @@ export function selectRouteName(state, { name, stop_ids: [firstStopId] }) {
     MAX_ROUTE_NAME_LENGTH,
   );
 }
+
+/** "Stops 5–9", for a part from splitIntoLinkParts. */
+export function formatLinkPart({ startIndex, stops }) {
+  return i18n.t('routes.part', { first: startIndex + 1, last: startIndex + stops.length });
+}

@@ -22,11 +22,11 @@ export default function AddToRouteButton({ location, isCompact = false, style })
     const selection = await showSheet({
       title: t('routes.addToRoute'),
       renderContent: (close) => (
-        <RoutePicker locationId={location.id} onSelect={(route) => close({ route })} />
+        <RoutePicker locationId={location.id} onSelect={(routeId) => close({ routeId })} />
       ),
     });
     if (selection) {
-      dispatch(addStop(location, selection.route));
+      dispatch(addStop(location, selection.routeId));
     }
   });
 

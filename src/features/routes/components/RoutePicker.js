@@ -23,12 +23,12 @@ function RouteOption({ route, locationId, onSelect }) {
       subtitle={details.filter(Boolean).join(' · ')}
       trailing={null}
       disabled={hasLocation || isFull}
-      onPress={() => onSelect(route)}
+      onPress={() => onSelect(route.id)}
     />
   );
 }
 
-/** Calls `onSelect(route)`, or `onSelect()` for a new route. */
+/** Calls `onSelect(routeId)`, or `onSelect()` for a new route. */
 export default function RoutePicker({ locationId, onSelect }) {
   const { t } = useTranslation();
   const routes = useSelector(selectEditableRoutes);
