@@ -30,11 +30,13 @@ function getTitleStyle(title, width) {
 }
 
 export default function ShowPoster({ show, width }) {
+  // The id keeps the artwork the same in every language. An unsaved show has none.
+  const seed = show.id ?? show.title;
   const fallback = (
     <View aria-hidden style={styles.fallback}>
       <Artwork
-        scene={pickBySeed(POSTER_SCENES, show.title)}
-        seed={show.title}
+        scene={pickBySeed(POSTER_SCENES, seed)}
+        seed={seed}
         style={StyleSheet.absoluteFill}
       />
       <LinearGradient

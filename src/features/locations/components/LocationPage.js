@@ -10,6 +10,7 @@ import LocationHero from '../../catalog/components/LocationHero';
 import ShareButton from '../../catalog/components/ShareButton';
 import { usePageNavigation } from '../../catalog/hooks/usePageNavigation';
 import { openDirections } from '../../catalog/services/openDirections';
+import LocationPosts from '../../community/components/LocationPosts';
 import FavoriteButton from '../../favorites/components/FavoriteButton';
 import AddToRouteButton from '../../routes/components/AddToRouteButton';
 import LocationMap from './LocationMap';
@@ -61,6 +62,7 @@ export default function LocationPage({ location, linksQuery }) {
       {hasLowerSections && (
         <>
           <LocationMap location={location} />
+          <LocationPosts location={location} />
           <NearbyLocations location={location} />
           <LocationSource location={location} />
         </>

@@ -4,20 +4,16 @@ import AppText from '../../../ui/AppText';
 import ButtonRow from '../../../ui/ButtonRow';
 import HeroScreen from '../../../ui/HeroScreen';
 import Notice from '../../../ui/Notice';
-import Skeleton from '../../../ui/Skeleton';
 import ShareButton from '../../catalog/components/ShareButton';
 import WatchlistButton from '../../watchlist/components/WatchlistButton';
-import { useShowRefresh } from '../hooks/useShowRefresh';
-import { formatJobs } from '../showText';
 import FilmingData from './FilmingData';
-import PeopleSection from './PeopleSection';
+import ShowCredits from './ShowCredits';
 import ShowHero from './ShowHero';
 import ShowLocations from './ShowLocations';
 import ShowOnMapButton from './ShowOnMapButton';
 
 export default function ShowPage({ show, linksQuery }) {
   const { t, i18n } = useTranslation();
-  const isRefreshing = useShowRefresh(show);
   const localizedShow = localizeShow(show, i18n.language);
   const { title, overview } = localizedShow;
   const hasLocations = show.location_count > 0;
@@ -42,18 +38,7 @@ export default function ShowPage({ show, linksQuery }) {
       ) : (
         <Notice message={t('shows.noLocations')} />
       )}
-      {isRefreshing && !show.cached_at && <Skeleton rowCount={1} />}
-      <PeopleSection
-        title={t('shows.cast')}
-        people={show.cast}
-        getRole={({ character }) => character}
-      />
-      <PeopleSection
-        title={t('shows.crew')}
-        people={show.crew}
-        getRole={({ jobs }) => formatJobs(t, jobs)}
-      />
-      {Boolean(show.cached_at) && <AppText variant="caption">{t('shows.tmdbCredit')}</AppText>}
+      <ShowCredits show={show} />
     </HeroScreen>
   );
 }

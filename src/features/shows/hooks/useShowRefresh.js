@@ -18,12 +18,12 @@ const { useRefreshShowQuery } = api.injectEndpoints({
   }),
 });
 
-/** Replaces a stale `show` record in the background. Returns whether that request is pending. */
+/** Replaces a stale `show` record in the background. */
 export function useShowRefresh(show) {
   const isOnline = useIsOnline();
   const shouldRefresh = isOnline && areShowDetailsStale(show, Date.now());
-  const { isFetching } = useRefreshShowQuery(shouldRefresh ? show.id : skipToken, {
+  const { isFetching, isError } = useRefreshShowQuery(shouldRefresh ? show.id : skipToken, {
     refetchOnMountOrArgChange: false,
   });
-  return isFetching;
+  return { isRefreshing: isFetching, hasFailed: isError || Boolean(show.tmdb_retry_at) };
 }
