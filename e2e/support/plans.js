@@ -1,0 +1,81 @@
+import { getLocationId } from '@setward/domain/catalogIds';
+import { MAX_MEMBER_JOURNEYS_PER_DAY } from '@setward/domain/plans';
+import { toRecord } from '@setward/domain/records';
+import { HOUR_MS } from '@setward/domain/time';
+import times from 'lodash/times.js';
+import { saveItems } from '../../dev/seed/saveItems.js';
+import { createRouteDocument } from '../../dev/seed/seedPlans.js';
+import { connectToStack } from '../../dev/stack/connectToStack.js';
+
+/** The `source_id` of ten starter locations, by name. */
+const LONDON_SOURCE_IDS = {
+  "King's Cross Station": 'Q219867',
+  'Tower Bridge': 'Q83125',
+  "St Paul's Cathedral": 'Q173882',
+  'Leadenhall Market': 'Q961148',
+  'Big Ben': 'Q41225',
+  'Borough Market': 'Q894072',
+  'Tate Modern': 'Q193375',
+  'National Gallery': 'Q180788',
+  'MI6 Building': 'Q198536',
+  'Natural History Museum': 'Q309388',
+};
+
+export const LONDON_STOP_NAMES = Object.keys(LONDON_SOURCE_IDS);
+
+export function getStopId(stopName) {
+  return getLocationId(LONDON_SOURCE_IDS[stopName]);
+}
+
+export function saveFavorites(uid, stopNames) {
+  return saveItems(connectToStack(), uid, { locationIds: stopNames.map(getStopId) });
+}
+
+/** Writes a route and returns its id. A name that is not in the catalog is an unavailable stop. */
+export function createRoute(uid, name, stopNames = LONDON_STOP_NAMES.slice(0, 2)) {
+  const sourceIds = stopNames.map((stopName) => LONDON_SOURCE_IDS[stopName] ?? stopName);
+  return createRouteDocument(connectToStack(), uid, { name, sourceIds });
+}
+
+export async function readUserRecords(collection, uid) {
+  const query = connectToStack().db.collection(collection).where('user_id', '==', uid);
+  return (await query.get()).docs.map(toRecord);
+}
+
+export function exhaustJourneyQuota(uid) {
+  const journeys = times(MAX_MEMBER_JOURNEYS_PER_DAY, (index) => ({
+    id: `used-${index}`,
+    is_reserved: false,
+    expires_at: new Date(Date.now() + (index + 1) * HOUR_MS),
+  }));
+  return connectToStack().db.doc(`quotas/${uid}`).set({ journeys }, { merge: true });
+}
+
+/** See createAiRouter. Tests run in parallel, so each needs a `reply.match` of its own. */
+export function queueAiReply(reply) {
+  return fetch(`${connectToStack().addresses.devServerUrl}/ai/replies`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body: JSON.stringify(reply),
+  });
+}
+
+/** Selects a city in the generator. */
+export async function selectArea(page, city, fieldLabel = 'Choose a city or area') {
+  await page.getByRole('button', { name: fieldLabel }).tap();
+  const dialog = page.getByRole('dialog');
+  await dialog.locator('input').fill(city);
+  await dialog.getByRole('button', { name: new RegExp(`^${city}`) }).tap();
+}
+
+/** Taps Generate and accepts the disclosure that precedes a user's first journey. */
+export async function submitFirstGeneration(page) {
+  await page.getByRole('button', { name: 'Generate', exact: true }).tap();
+  await page.getByRole('button', { name: 'Agree and continue' }).tap();
+}
+
+/** Taps the visible button named `menuName`, then the item `itemName` of the sheet that opens. */
+export async function selectMenuItem(page, menuName, itemName) {
+  await page.getByRole('button', { name: menuName, exact: true }).tap();
+  await page.getByRole('dialog').getByText(itemName, { exact: true }).tap();
+}
