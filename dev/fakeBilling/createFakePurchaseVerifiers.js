@@ -1,3 +1,6 @@
-export function createFakePurchaseVerifiers() {
-  return null;
+import { createLocalPlayVerifier } from '../../functions/src/premium/testing/playFixtures.js';
+
+export function createFakePurchaseVerifiers({ devServerUrl, functionsUrl }) {
+  const verifier = createLocalPlayVerifier({ storeUrl: `${devServerUrl}/billing`, functionsUrl });
+  return { loadVerifier: async () => verifier };
 }

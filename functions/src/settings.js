@@ -3,6 +3,11 @@ import { z } from 'zod';
 
 const baseUrlSchema = z.url().transform((url) => url.replace(/\/+$/, ''));
 const optionalTextSchema = z.string().optional();
+// DER certificates in base64, separated by commas.
+const certificateListSchema = z
+  .string()
+  .transform((text) => text.replace(/\s/g, '').split(','))
+  .pipe(z.array(z.base64().min(1)));
 
 // A feature whose settings are absent replies with its notice; the other features keep working.
 const settingsSchema = z.object({
@@ -27,7 +32,11 @@ const settingsSchema = z.object({
   APPLE_KEY_ID: optionalTextSchema,
   APPLE_PRIVATE_KEY: optionalTextSchema,
   APP_STORE_APP_ID: z.coerce.number().int().positive().optional(),
-  APP_STORE_ROOT_CERTIFICATES: optionalTextSchema,
+  APP_STORE_ISSUER_ID: optionalTextSchema,
+  APP_STORE_KEY_ID: optionalTextSchema,
+  APP_STORE_PRIVATE_KEY: optionalTextSchema,
+  APP_STORE_ROOT_CERTIFICATES: certificateListSchema.optional(),
+  PLAY_NOTIFICATION_SERVICE_ACCOUNT: z.email().optional(),
   PREMIUM_PRODUCT_ID: z.string().default('setward_premium_monthly'),
 });
 
