@@ -1,11 +1,15 @@
 import sortBy from 'lodash/sortBy';
 import { getCommandPrefix, getRecordPrefix } from './storageKeys';
 
+const WRITE_RETRY_DELAY_MS = 5000;
+
 /** Persists one user's records and commands, each under its own key. */
 export function createUserStorage(storage, uid, onWriteError) {
   const recordPrefix = getRecordPrefix(uid);
   const commandPrefix = getCommandPrefix(uid);
+  const unsavedCommands = new Map();
   let lastSequence = 0;
+  let retryTimer;
 
   async function readStoredData() {
     const [recordEntries, commandEntries] = await Promise.all([
@@ -30,8 +34,22 @@ export function createUserStorage(storage, uid, onWriteError) {
   // Writes wait for the initial read, which supplies lastSequence and must not see them.
   const writeAfterRead = (write) => storedData.then(write).catch(onWriteError);
 
+  // A command that a full device refused is written again until there is space.
+  async function writeUnsavedCommands() {
+    const entries = [...unsavedCommands];
+    try {
+      await storage.setEntries(entries);
+      entries.forEach(([key]) => unsavedCommands.delete(key));
+    } catch (error) {
+      clearTimeout(retryTimer);
+      retryTimer = setTimeout(() => writeAfterRead(writeUnsavedCommands), WRITE_RETRY_DELAY_MS);
+      throw error;
+    }
+  }
+
   return {
     storedData,
+    cancelRetries: () => clearTimeout(retryTimer),
 
     saveRecords({ collection, records = [], deletedIds = [] }) {
       const getKey = (id) => `${recordPrefix}${collection}/${id}`;
@@ -46,12 +64,14 @@ export function createUserStorage(storage, uid, onWriteError) {
     saveCommand: (command) =>
       writeAfterRead(() => {
         lastSequence += 1;
-        return storage.setEntries([
-          [commandPrefix + command.id, { ...command, sequence: lastSequence }],
-        ]);
+        unsavedCommands.set(commandPrefix + command.id, { ...command, sequence: lastSequence });
+        return writeUnsavedCommands();
       }),
 
     removeCommand: (commandId) =>
-      writeAfterRead(() => storage.removeKeys([commandPrefix + commandId])),
+      writeAfterRead(() => {
+        unsavedCommands.delete(commandPrefix + commandId);
+        return storage.removeKeys([commandPrefix + commandId]);
+      }),
   };
 }

@@ -107,6 +107,7 @@ export function openUserSession(
     closeSession() {
       isClosed = true;
       sender.stopSending();
+      userStorage.cancelRetries();
       unsubscribers.forEach((unsubscribe) => unsubscribe());
     },
   };
