@@ -17,7 +17,7 @@ export default defineConfig({
     viewport: { width: 390, height: 844 + DEV_BAR_HEIGHT },
     hasTouch: true,
     locale: 'en-IE',
-    permissions: ['clipboard-read', 'clipboard-write'],
+    permissions: ['clipboard-read', 'clipboard-write', 'local-network-access'],
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     launchOptions: getChromiumLaunchOptions(),

@@ -8,6 +8,7 @@ import Chip from '../../src/ui/Chip';
 import HorizontalList from '../../src/ui/HorizontalList';
 import { colors, sizes, spacing } from '../../src/ui/theme';
 import Touchable from '../../src/ui/Touchable';
+import StoreSheet from '../fakeBilling/StoreSheet';
 import AccountSection from './AccountSection';
 import BillingSection from './BillingSection';
 import DeviceSection from './DeviceSection';
@@ -31,6 +32,7 @@ export default function DevFrame({ store, services, children }) {
   return (
     <SafeAreaProvider style={styles.frame}>
       {children}
+      <StoreSheet />
       <SafeAreaView testID="dev-panel" edges={['bottom']} style={styles.panel}>
         <Touchable aria-expanded={isOpen} onPress={() => setIsOpen(!isOpen)} style={styles.bar}>
           <AppText variant="caption">Dev panel</AppText>

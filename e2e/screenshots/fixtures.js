@@ -10,9 +10,10 @@ const translate = createTranslator(messages);
 const RAW_TEXT_PATTERN = new RegExp(
   `(?<![\\w@.])(${Object.keys(messages.en).join('|')})\\.[a-z]\\w+|\\{\\{|\\bundefined\\b|\\bNaN\\b`,
 );
-// Chromium and the Firestore SDK log these in the offline and error states that are captured.
+// Chromium and the Firestore SDK log these in the offline and error states that are captured,
+// and the exported development build looks for a Metro server.
 const NETWORK_LOG_PATTERN =
-  /Failed to load resource|WebChannelConnection|Could not reach Cloud Firestore/;
+  /Failed to load resource|WebChannelConnection|Could not reach Cloud Firestore|WebSocket connection|Disconnected from Metro/;
 
 function waitForImages() {
   return Promise.allSettled(
