@@ -37,8 +37,10 @@ export const onPostWritten = defineTrigger({
     await Promise.all([
       recountProfile(services.db, author_id, 'post_count'),
       kind === 'recommendation' && recountRating(services.db, location_id),
-      !event.data.after.exists && removePhotos(services, event.params.postId, photos),
     ]);
+    if (!event.data.after.exists) {
+      await removePhotos(services, event.params.postId, photos);
+    }
   },
 });
 

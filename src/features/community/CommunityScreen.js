@@ -1,37 +1,22 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { selectIsCollectionLoading } from '../../sync/selectors';
 import { selectUid } from '../../sync/userDataSlice';
 import Button from '../../ui/Button';
 import EmptyState from '../../ui/EmptyState';
 import IconButton from '../../ui/IconButton';
 import Screen from '../../ui/Screen';
 import SegmentedControl from '../../ui/SegmentedControl';
-import Skeleton from '../../ui/Skeleton';
 import { colors, radii, spacing } from '../../ui/theme';
 import { selectDrafts, selectFollowedIds } from './communitySelectors';
 import FeedList from './components/FeedList';
-import SuggestedProfiles from './components/SuggestedProfiles';
+import FollowingFeed from './components/FollowingFeed';
 import { useFeed } from './hooks/useFeed';
 import { openCompose } from './openCompose';
-import { getAuthorFilters, RECENT_FILTERS } from './services/feedFilters';
+import { RECENT_FILTERS } from './services/feedFilters';
 
 const FEED_NAMES = ['following', 'recent'];
-
-function FollowingFeed({ uid }) {
-  const followedIds = useSelector(selectFollowedIds);
-  const isLoading = useSelector((state) => selectIsCollectionLoading(state, 'follows'));
-  const filters = useMemo(() => getAuthorFilters(followedIds), [followedIds]);
-  const feed = useFeed(`following/${uid}`, filters);
-  return (
-    <FeedList
-      feed={feed}
-      emptyState={isLoading ? <Skeleton hasPicture /> : <SuggestedProfiles />}
-    />
-  );
-}
 
 function RecentFeed({ onCompose }) {
   const { t } = useTranslation();
@@ -58,16 +43,26 @@ export default function CommunityScreen({ navigation, route }) {
   const feedName = FEED_NAMES.find((name) => name === route.params?.feed) ?? defaultFeedName;
   const composePost = () => dispatch(openCompose({ feed: 'recent' }));
 
-  const draftsButton = draftCount > 0 && (
-    <Button
-      variant="link"
-      label={t('community.draft.count', { count: draftCount })}
-      onPress={() => navigation.navigate('MyPosts')}
-      style={styles.drafts}
-    />
+  const actions = (
+    <>
+      {draftCount > 0 && (
+        <Button
+          variant="link"
+          icon="document-text-outline"
+          label={String(draftCount)}
+          aria-label={t('community.draft.count', { count: draftCount })}
+          onPress={() => navigation.navigate('MyPosts')}
+        />
+      )}
+      <IconButton
+        icon="person-add-outline"
+        label={t('community.feed.suggestions')}
+        onPress={() => navigation.navigate('People')}
+      />
+    </>
   );
   return (
-    <Screen isTab isScrollable={false} title={t('community.title')} actions={draftsButton}>
+    <Screen isTab isScrollable={false} title={t('community.title')} actions={actions}>
       <SegmentedControl
         options={FEED_NAMES.map((value) => ({ value, label: t(`community.feed.name.${value}`) }))}
         value={feedName}
@@ -90,7 +85,6 @@ export default function CommunityScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  drafts: { maxWidth: '40%' },
   feeds: { marginHorizontal: spacing.gutter, marginBottom: spacing.md },
   compose: {
     position: 'absolute',

@@ -21,6 +21,7 @@ export default function LocationFeedScreen({ route }) {
     <Screen title={location?.name ?? t('community.location.title')} isScrollable={false}>
       <FeedList
         feed={feed}
+        showsLocation={false}
         header={location && <RatingSummary locationId={locationId} style={styles.rating} />}
         emptyState={<EmptyState scene="square" message={t('community.profile.noPosts')} />}
       />

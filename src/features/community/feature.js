@@ -14,6 +14,7 @@ import { removeDraftUploads, startDraftCompletion } from './draftActions';
 import FollowListScreen from './FollowListScreen';
 import LocationFeedScreen from './LocationFeedScreen';
 import MyPostsScreen from './MyPostsScreen';
+import PeopleScreen from './PeopleScreen';
 import ProfileScreen from './ProfileScreen';
 import { publishingSlice } from './publishingSlice';
 import { startReportConfirmation, submitReport } from './reportCommand';
@@ -33,6 +34,7 @@ export const communityFeature = {
       component: FollowListScreen,
       path: 'profiles/:profileId/:relation(followers|following)',
     },
+    { name: 'People', component: PeopleScreen, path: 'community/people' },
     { name: 'LocationFeed', component: LocationFeedScreen, path: 'locations/:locationId/posts' },
     { name: 'Compose', component: withAccount(ComposeScreen), path: 'compose' },
     { name: 'MyPosts', component: withAccount(MyPostsScreen), path: 'me/posts' },

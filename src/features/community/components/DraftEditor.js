@@ -11,6 +11,7 @@ import IconButton from '../../../ui/IconButton';
 import Notice from '../../../ui/Notice';
 import Screen from '../../../ui/Screen';
 import { showToast } from '../../../ui/toast';
+import { selectUser } from '../../auth/accountSelectors';
 import { selectDraftsById } from '../communitySelectors';
 import { publishDraft, saveDraft } from '../draftActions';
 import { useConfirmDraftDeletion } from '../hooks/useConfirmDraftDeletion';
@@ -29,6 +30,7 @@ export default function DraftEditor({ draftId, initialValues }) {
   const confirmDeletion = useConfirmDraftDeletion();
   const { control, handleSubmit, clearForm } = useDraftForm(draftId, initialValues);
   const isSaved = useSelector((state) => draftId in selectDraftsById(state));
+  const isSuspended = useSelector((state) => Boolean(selectUser(state)?.is_suspended));
   const progress = useSelector((state) => selectPublishingProgress(state, draftId));
   const [isPicking, setIsPicking] = useState(false);
   const [failureMessage, setFailureMessage] = useState(null);
@@ -70,15 +72,16 @@ export default function DraftEditor({ draftId, initialValues }) {
       />
     </>
   );
+  const errorMessage = isSuspended ? t('errors.posting_suspended') : failureMessage;
   const footer = (
     <>
       {!isOnline && <Notice tone="offline" message={t('community.compose.offline')} />}
-      {isOnline && failureMessage && <Notice tone="error" message={failureMessage} />}
+      {isOnline && errorMessage && <Notice tone="error" message={errorMessage} />}
       {progress && <PublishProgress progress={progress} />}
       <Button
         label={t('community.compose.publish')}
         isLoading={Boolean(progress) || isPicking}
-        disabled={!isOnline}
+        disabled={!isOnline || isSuspended}
         onPress={publishPost}
       />
     </>

@@ -38,6 +38,7 @@ export default function DraftRow({ draft }) {
       }
       title={draft.text.trim() || t('community.draft.untitled')}
       caption={`${t(`community.kind.${draft.kind}`)} · ${formatTimeAgo(draft.updated_at)}`}
+      numberOfLines={1}
       action={
         !progress && (
           <IconButton

@@ -12,24 +12,38 @@ const TOP_SCROLL_OFFSET = 4;
 // Lets the last post scroll clear of a floating button.
 const BOTTOM_PADDING = 88;
 
-/** The posts of `feed`, from useFeed. Once the user has scrolled, new posts wait behind a button. */
-export default function FeedList({ feed, header, emptyState }) {
+/**
+ * The posts of `feed`, from useFeed. New posts wait behind a button. An unscrolled list inserts the
+ * user's own at once, and with `insertsAtTop`, which suits a low-volume feed, everyone's.
+ */
+export default function FeedList({
+  feed,
+  header,
+  emptyState,
+  showsLocation,
+  insertsAtTop = false,
+}) {
   const { t } = useTranslation();
   const listRef = useRef(null);
   const [isAtTop, setIsAtTop] = useState(true);
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const { posts, authors, newPosts, isFetching, showNewPosts } = feed;
-  const isReading = !isAtTop && posts?.length > 0;
+  const { posts, authors, newPosts, hasOwnNewPost, isFetching, showNewPosts } = feed;
+  const canInsert = !posts?.length || (isAtTop && (insertsAtTop || hasOwnNewPost));
   useScrollToTop(listRef);
 
   useEffect(() => {
-    if (newPosts.length > 0 && !isReading) {
+    if (newPosts.length > 0 && canInsert) {
       showNewPosts();
     }
-  }, [isReading, newPosts, showNewPosts]);
+  }, [canInsert, newPosts, showNewPosts]);
 
   if (isRefreshing && !isFetching) {
     setIsRefreshing(false);
+  }
+
+  function scrollToNewPosts() {
+    listRef.current.scrollToTop();
+    showNewPosts();
   }
 
   function refreshFeed() {
@@ -45,7 +59,9 @@ export default function FeedList({ feed, header, emptyState }) {
         extraData={authors}
         pagedQuery={posts && feed}
         getItemType={(post) => post.kind}
-        renderItem={({ item }) => <FeedPost post={item} author={authors[item.author_id]} />}
+        renderItem={({ item }) => (
+          <FeedPost post={item} author={authors[item.author_id]} showsLocation={showsLocation} />
+        )}
         ListHeaderComponent={header}
         ListEmptyComponent={
           posts ? emptyState : <QueryState query={feed} hasPicture rowCount={3} style={null} />
@@ -60,11 +76,11 @@ export default function FeedList({ feed, header, emptyState }) {
         onScroll={({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y <= TOP_SCROLL_OFFSET)}
         contentContainerStyle={styles.content}
       />
-      {newPosts.length > 0 && isReading && (
+      {newPosts.length > 0 && !canInsert && (
         <Button
           icon="arrow-up"
           label={t('community.feed.newPosts')}
-          onPress={() => listRef.current.scrollToTop()}
+          onPress={scrollToNewPosts}
           style={styles.newPosts}
         />
       )}
@@ -82,5 +98,6 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.round,
+    boxShadow: `0 4px 12px ${colors.scrim}`,
   },
 });

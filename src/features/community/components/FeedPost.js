@@ -15,7 +15,7 @@ import { useReport } from '../hooks/useReport';
 import PostCard from './PostCard';
 
 /** A post with the actions that the current user has on it. */
-function FeedPost({ post, author }) {
+function FeedPost({ post, author, showsLocation }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const navigation = useNavigation();
@@ -53,7 +53,7 @@ function FeedPost({ post, author }) {
     />
   );
   return (
-    <PostCard post={post} author={profile} action={menuButton}>
+    <PostCard post={post} author={profile} showsLocation={showsLocation} action={menuButton}>
       {post.state === 'hidden' && (
         <Notice
           tone="error"

@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 import { useIsOnline } from '../../../sync/hooks';
-import { selectUid } from '../../../sync/userDataSlice';
 import Button from '../../../ui/Button';
 import ErrorNotice from '../../../ui/ErrorNotice';
 import Section from '../../../ui/Section';
@@ -19,17 +17,16 @@ export default function LocationPosts({ location: { id: locationId } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const uid = useSelector(selectUid);
   const filters = useMemo(() => getLocationFilters(locationId), [locationId]);
   const feed = useFeed(`location-previews/${locationId}`, filters, PREVIEW_POST_COUNT);
   const openFeed = () => navigation.navigate('LocationFeed', { locationId });
-  const { newPosts, showNewPosts } = feed;
+  const { newPosts, hasOwnNewPost, showNewPosts } = feed;
 
   useEffect(() => {
-    if (newPosts.some((post) => post.author_id === uid)) {
+    if (hasOwnNewPost) {
       showNewPosts();
     }
-  }, [newPosts, showNewPosts, uid]);
+  }, [hasOwnNewPost, showNewPosts]);
 
   return (
     <Section
@@ -44,7 +41,8 @@ export default function LocationPosts({ location: { id: locationId } }) {
       {feed.posts?.map((post) => (
         <FeedPost
           key={post.id}
-          post={{ ...post, location: null }}
+          post={post}
+          showsLocation={false}
           author={feed.authors[post.author_id]}
         />
       ))}

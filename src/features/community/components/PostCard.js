@@ -15,7 +15,7 @@ import PostTags from './PostTags';
  * Presents a post and reads nothing. `author` is its profile: undefined while loading, null when
  * deleted. `action` ends the header, and `children` follow it.
  */
-export default function PostCard({ post, author, action, children }) {
+export default function PostCard({ post, author, showsLocation = true, action, children }) {
   const { t } = useTranslation();
   const { formatTimeAgo } = useFormatters();
   const navigation = useNavigation();
@@ -41,7 +41,7 @@ export default function PostCard({ post, author, action, children }) {
       </View>
       {children}
       <PostBody post={post} />
-      <PostTags post={post} />
+      <PostTags location={showsLocation ? post.location : null} show={post.show} />
     </Card>
   );
 }

@@ -5,9 +5,9 @@ import Icon from '../../../ui/Icon';
 import { mediaTypeIcons, sizes, spacing } from '../../../ui/theme';
 import Touchable from '../../../ui/Touchable';
 
-function Tag({ icon, label, onPress }) {
+function Tag({ icon, label, onPress, style }) {
   return (
-    <Touchable role="link" onPress={onPress} style={styles.tag}>
+    <Touchable role="link" onPress={onPress} style={[styles.tag, style]}>
       <Icon name={icon} size={15} color="link" />
       <AppText variant="smallLabel" color="link" numberOfLines={1} style={styles.label}>
         {label}
@@ -16,7 +16,7 @@ function Tag({ icon, label, onPress }) {
   );
 }
 
-export default function PostTags({ post: { location, show } }) {
+export default function PostTags({ location, show }) {
   const navigation = useNavigation();
   return (
     Boolean(location || show) && (
@@ -26,6 +26,7 @@ export default function PostTags({ post: { location, show } }) {
             icon="location"
             label={location.name}
             onPress={() => navigation.navigate('Location', { locationId: location.id })}
+            style={show && styles.besideShow}
           />
         )}
         {show && (
@@ -43,8 +44,7 @@ export default function PostTags({ post: { location, show } }) {
 const styles = StyleSheet.create({
   tags: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.lg,
+    gap: spacing.md,
     marginTop: -spacing.sm,
     marginBottom: -10,
   },
@@ -55,5 +55,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
   },
+  besideShow: { flexShrink: 0, maxWidth: '60%' },
   label: { flexShrink: 1 },
 });

@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 import { createAppError } from '../../../core/errors';
 import { useServices } from '../../../core/services';
 import { useIsOnline } from '../../../sync/hooks';
+import { selectUid } from '../../../sync/userDataSlice';
 import { selectPostPredicate } from '../communitySelectors';
 import { createFeed } from '../services/createFeed';
 
@@ -12,6 +13,7 @@ const OFFLINE_ERROR = createAppError('unavailable', 'offline', 'The feed is not 
 export function useFeed(name, filters, pageSize) {
   const services = useServices();
   const isOnline = useIsOnline();
+  const uid = useSelector(selectUid);
   const predicate = useSelector(selectPostPredicate);
   const feed = useMemo(
     () => createFeed(services, { cacheKey: `feeds/${name}`, pageSize }),
@@ -38,6 +40,7 @@ export function useFeed(name, filters, pageSize) {
   return {
     ...state,
     posts: isPending ? undefined : posts,
+    hasOwnNewPost: state.newPosts.some((post) => post.author_id === uid),
     error: isOnline ? state.error : OFFLINE_ERROR,
     isFetching: isOnline && state.isFetching,
     loadMore: feed.loadMore,

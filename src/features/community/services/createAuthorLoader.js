@@ -2,18 +2,18 @@ import chunk from 'lodash/chunk.js';
 import uniq from 'lodash/uniq.js';
 import { MAX_IN_FILTER_VALUE_COUNT } from './feedFilters.js';
 
-const MAX_LISTENER_COUNT = 3;
+const LATEST_BATCH_COUNT = 2;
 
 /**
- * Reads each author's profile once, in batches, and keeps listening to the latest batches.
- * `onAuthors` receives `{ [id]: profile | null }`.
+ * Reads each author's profile once, in batches, and keeps listening to the first batch and to the
+ * latest ones. `onAuthors` receives `{ [id]: profile | null }`.
  */
 export function createAuthorLoader(backend, onAuthors) {
   const requestedIds = new Set();
   let batches = [];
 
   function closeOldBatches() {
-    const oldBatches = batches.slice(0, -MAX_LISTENER_COUNT).filter(({ isLoaded }) => isLoaded);
+    const oldBatches = batches.slice(1, -LATEST_BATCH_COUNT).filter(({ isLoaded }) => isLoaded);
     oldBatches.forEach(({ unsubscribe }) => unsubscribe());
     batches = batches.filter((batch) => !oldBatches.includes(batch));
   }
