@@ -48,5 +48,6 @@ export function downloadPage(pageType, id) {
       has_images: hasImages,
       version: pageType.getVersion(manifest, savedRecord),
     });
+    return { isComplete: isRecordStored && areLinksStored && hasImages };
   };
 }

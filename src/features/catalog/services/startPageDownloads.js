@@ -28,6 +28,9 @@ export function startPageDownloads({ store, services: { cache } }, pageTypes) {
   const { dispatch, getState } = store;
   const downloadedIds = new Set();
   let lastRun = Promise.resolve();
+  let currentManifests = new WeakMap();
+  let incompleteRetryDelayMs = RETRY_DELAY_MS;
+  let incompleteRetryTimer = null;
   let timer;
 
   function getSavedPages() {
@@ -39,8 +42,7 @@ export function startPageDownloads({ store, services: { cache } }, pageTypes) {
     });
   }
 
-  // An incomplete page is tried once per launch, so that a dead photo address causes no loop.
-  const currentManifests = new WeakMap();
+  // An incomplete page that is in downloadedIds waits for retryIncompletePages.
   function isStale({ pageType, id, savedRecord }) {
     const manifest = selectManifest(getState());
     if (savedRecord && currentManifests.get(savedRecord) !== manifest) {
@@ -65,9 +67,24 @@ export function startPageDownloads({ store, services: { cache } }, pageTypes) {
       if (!selectIsOnline(getState()) || selectUid(getState()) !== uid) {
         return;
       }
-      await Promise.all(pages.map(({ pageType, id }) => dispatch(downloadPage(pageType, id))));
+      const results = await Promise.all(
+        pages.map(({ pageType, id }) => dispatch(downloadPage(pageType, id))),
+      );
       pages.forEach(({ id }) => downloadedIds.add(id));
+      // The delay doubles without a limit, because a photo address can be dead for good.
+      if (results.some(({ isComplete }) => !isComplete) && !incompleteRetryTimer) {
+        incompleteRetryTimer = setTimeout(retryIncompletePages, incompleteRetryDelayMs);
+        incompleteRetryDelayMs *= 2;
+      }
     }
+  }
+
+  function retryIncompletePages() {
+    clearTimeout(incompleteRetryTimer);
+    incompleteRetryTimer = null;
+    downloadedIds.clear();
+    currentManifests = new WeakMap();
+    scheduleDownloads(START_DELAY_MS);
   }
 
   function scheduleDownloads(delayMs) {
@@ -101,7 +118,6 @@ export function startPageDownloads({ store, services: { cache } }, pageTypes) {
   });
 
   const selectors = [
-    selectIsOnline,
     selectIsUserDataLoaded,
     selectManifest,
     ...pageTypes.map(({ selectIds }) => selectIds),
@@ -109,6 +125,7 @@ export function startPageDownloads({ store, services: { cache } }, pageTypes) {
   selectors.forEach((selector) =>
     observeSelector(store, selector, () => scheduleDownloads(START_DELAY_MS)),
   );
+  observeSelector(store, selectIsOnline, retryIncompletePages);
   // Summaries are deleted only at load, so that Undo finds them.
   observeSelector(store, selectIsUserDataLoaded, (isLoaded) => isLoaded && deleteUnusedSummaries());
 }
