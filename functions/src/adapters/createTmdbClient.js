@@ -16,8 +16,8 @@ export function createTmdbClient(settings, { timeoutMs = REQUEST_TIMEOUT_MS } = 
   const getImageUrl = (size, path) =>
     path ? `${settings.TMDB_IMAGE_BASE_URL}/${size}${path}` : null;
 
-  /** Resolves to null for HTTP status 404. */
-  async function fetchJson(path, parameters) {
+  /** With `isOptional`, HTTP status 404 resolves to null. */
+  async function fetchJson(path, parameters, { isOptional = false } = {}) {
     if (!settings.TMDB_READ_TOKEN) {
       throw createError('failed-precondition', 'tmdb_unavailable', 'TMDB_READ_TOKEN is not set');
     }
@@ -27,7 +27,7 @@ export function createTmdbClient(settings, { timeoutMs = REQUEST_TIMEOUT_MS } = 
         headers: { authorization: `Bearer ${settings.TMDB_READ_TOKEN}` },
         signal: AbortSignal.timeout(timeoutMs),
       });
-      if (!response.ok && response.status !== 404) {
+      if (!response.ok && !(isOptional && response.status === 404)) {
         throw new Error(`HTTP status ${response.status}`);
       }
       return response.ok ? await response.json() : null;
@@ -51,7 +51,7 @@ export function createTmdbClient(settings, { timeoutMs = REQUEST_TIMEOUT_MS } = 
           ...(tmdbType && { [YEAR_PARAMETERS[tmdbType]]: year }),
         },
       );
-      return (reply?.results ?? [])
+      return reply.results
         .map((result) => toShowFields(result, tmdbType ?? result.media_type, getImageUrl))
         .filter((show) => show && (!year || show.year === year));
     },
@@ -60,9 +60,8 @@ export function createTmdbClient(settings, { timeoutMs = REQUEST_TIMEOUT_MS } = 
     async getShowDetails(tmdbType, tmdbId) {
       const reply = await fetchJson(
         `${tmdbTypeSchema.parse(tmdbType)}/${tmdbIdSchema.parse(tmdbId)}`,
-        {
-          append_to_response: APPENDED_PARTS[tmdbType],
-        },
+        { append_to_response: APPENDED_PARTS[tmdbType] },
+        { isOptional: true },
       );
       return reply && toShowDetails(reply, getImageUrl);
     },

@@ -2,6 +2,7 @@ import { DAY_MS } from '@setward/domain/time';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
 import { updateShow } from '../catalog/updateShow.js';
 import { defineTrigger } from '../core/defineTrigger.js';
+import { getCatalogPosterUrl } from './fetchShowFields.js';
 
 // TMDB's terms allow six months of caching. The margin lets a backlog drain over several runs.
 export const MAX_RETENTION_MS = 150 * DAY_MS;
@@ -19,9 +20,8 @@ export const expireShowDetails = defineTrigger({
       .limit(MAX_SHOWS_PER_RUN)
       .get();
     for (const snapshot of snapshots) {
-      const posterUrl = snapshot.get('poster_url');
       await updateShow(services, snapshot.id, {
-        poster_url: posterUrl?.startsWith(services.settings.TMDB_IMAGE_BASE_URL) ? null : posterUrl,
+        poster_url: getCatalogPosterUrl(services.settings, snapshot.data()),
         overview: '',
         genres: [],
         cast: [],

@@ -4,6 +4,11 @@ import { HOUR_MS } from '@setward/domain/time';
 
 export const FAILURE_RETRY_DELAY_MS = HOUR_MS;
 
+/** Returns the poster that a curator or an import supplied, or null when it is absent or TMDB's. */
+export function getCatalogPosterUrl(settings, { poster_url: posterUrl }) {
+  return posterUrl?.startsWith(settings.TMDB_IMAGE_BASE_URL) ? null : posterUrl;
+}
+
 /** Resolves to the show's `{ tmdb_type, tmdb_id }`, searching by title when either is missing. */
 async function resolveTmdbKey(tmdbClient, show) {
   // Films and series have separate id ranges, and the media type "other" can be either.
@@ -23,7 +28,7 @@ async function resolveTmdbKey(tmdbClient, show) {
 }
 
 /** Resolves to the fields to store: the details from TMDB, or the record of why there are none. */
-export async function fetchShowFields({ tmdbClient, getNowMs, logger }, show) {
+export async function fetchShowFields({ tmdbClient, settings, getNowMs, logger }, show) {
   let tmdbKey;
   try {
     tmdbKey = await resolveTmdbKey(tmdbClient, show);
@@ -38,7 +43,7 @@ export async function fetchShowFields({ tmdbClient, getNowMs, logger }, show) {
     return {
       ...tmdbKey,
       ...details,
-      poster_url: details.poster_url ?? show.poster_url,
+      poster_url: getCatalogPosterUrl(settings, show) ?? details.poster_url,
       cached_at: new Date(getNowMs()),
       tmdb_retry_at: null,
     };
