@@ -4,7 +4,7 @@ import { useRecords } from '../../sync/hooks';
 import { getShowLinksSpec, getShowSpec } from '../catalog/catalogSpecs';
 import LinkListScreen from '../catalog/components/LinkListScreen';
 import LocationRow from '../catalog/components/LocationRow';
-import { formatEpisode } from '../catalog/formatEpisode';
+import SceneNote from '../catalog/components/SceneNote';
 import { usePageNavigation } from '../catalog/hooks/usePageNavigation';
 import FavoriteButton from '../favorites/components/FavoriteButton';
 import ShowOnMapButton from './components/ShowOnMapButton';
@@ -24,10 +24,12 @@ export default function ShowLocationsScreen({ route }) {
       renderLink={(link) => (
         <LocationRow
           location={link.location}
-          note={[formatEpisode(t, link), link.scene_note].filter(Boolean).join('\n')}
+          note=""
           action={<FavoriteButton location={link.location} />}
           onPress={openLocation}
-        />
+        >
+          <SceneNote link={link} />
+        </LocationRow>
       )}
     />
   );

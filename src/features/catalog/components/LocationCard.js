@@ -9,7 +9,8 @@ import LocationPicture from './LocationPicture';
 /** The upright card of a horizontal list. `action` is placed over the picture. */
 export default function LocationCard({ location, action, onPress, width = 156, children }) {
   const { t } = useTranslation();
-  const caption = useLocationCaption(location, { hasDistance: false });
+  const areaCaption = useLocationCaption(location, { hasDistance: false });
+  const caption = location.is_available === false ? t('catalog.noLongerAvailable') : areaCaption;
   return (
     <View style={[styles.card, { width }]}>
       <Touchable onPress={() => onPress(location)}>
@@ -18,9 +19,11 @@ export default function LocationCard({ location, action, onPress, width = 156, c
           <AppText variant="label" numberOfLines={2}>
             {location.name ?? t('catalog.unknownLocation')}
           </AppText>
-          <AppText variant="secondary" numberOfLines={1}>
-            {location.is_available === false ? t('catalog.noLongerAvailable') : caption}
-          </AppText>
+          {Boolean(caption) && (
+            <AppText variant="secondary" numberOfLines={1}>
+              {caption}
+            </AppText>
+          )}
           {children}
         </View>
       </Touchable>

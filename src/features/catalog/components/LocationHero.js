@@ -10,6 +10,7 @@ import { useLocationCaption } from '../hooks/useLocationCaption';
 import LocationPicture from './LocationPicture';
 
 const HERO_HEIGHT = 330;
+const MAX_LARGE_NAME_LENGTH = 36;
 
 /** The carousel, name and caption at the top of a location's page. */
 export default function LocationHero({ location }) {
@@ -35,18 +36,24 @@ export default function LocationHero({ location }) {
   return (
     <Hero picture={picture} height={HERO_HEIGHT}>
       <View style={styles.row}>
-        <AppText role="heading" variant="display" style={styles.fill}>
+        <AppText
+          role="heading"
+          variant={location.name.length > MAX_LARGE_NAME_LENGTH ? 'title' : 'display'}
+          style={styles.fill}
+        >
           {location.name}
         </AppText>
         <PhotoCounter index={photoIndex} photoCount={photos.length} style={styles.counter} />
       </View>
-      <View style={styles.row}>
-        <AppText variant="secondary" style={styles.caption}>
+      <View style={styles.captions}>
+        <AppText variant="secondary" color="body">
           {caption}
         </AppText>
-        <AppText variant="caption" align="right" numberOfLines={1} style={styles.credit}>
-          {creditText}
-        </AppText>
+        {creditText && (
+          <AppText variant="caption" numberOfLines={1}>
+            {creditText}
+          </AppText>
+        )}
       </View>
     </Hero>
   );
@@ -56,6 +63,12 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
   counter: { marginBottom: 6 },
-  caption: { flexShrink: 1 },
-  credit: { flex: 1, minWidth: '28%' },
+  captions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    rowGap: 2,
+  },
 });

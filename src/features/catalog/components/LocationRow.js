@@ -8,7 +8,7 @@ import { useLocationCaption } from '../hooks/useLocationCaption';
 import LocationPicture from './LocationPicture';
 
 /** Takes a location, a summary or a saved location. `note` replaces the show titles. */
-export default function LocationRow({ location, note, onPress, ...rowProps }) {
+export default function LocationRow({ location, note, onPress, children, ...rowProps }) {
   const { t } = useTranslation();
   const isAvailable = location.is_available !== false;
   const caption = useLocationCaption(location, { hasDistance: isAvailable });
@@ -31,6 +31,7 @@ export default function LocationRow({ location, note, onPress, ...rowProps }) {
           {detail}
         </AppText>
       )}
+      {children}
     </MediaRow>
   );
 }

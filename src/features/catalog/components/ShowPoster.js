@@ -18,7 +18,8 @@ const POSTER_SCENES = [
   'hotel',
 ];
 const FADE_COLORS = [colors.transparentBackground, colors.scrim, colors.background];
-const CHARACTER_WIDTH_EM = 0.6;
+const FADE_STOPS = [0, 0.35, 1];
+const CHARACTER_WIDTH_EM = 0.64;
 const MIN_LINE_LENGTH = 9;
 const MAX_LINE_LENGTH = 13;
 
@@ -41,7 +42,8 @@ export default function ShowPoster({ show, width }) {
       />
       <LinearGradient
         colors={FADE_COLORS}
-        style={{ paddingTop: width / 5, paddingBottom: width / 14 }}
+        locations={FADE_STOPS}
+        style={{ paddingTop: width / 4, paddingBottom: width / 12, paddingHorizontal: width / 28 }}
       >
         <AppText
           variant="title"
@@ -59,11 +61,12 @@ export default function ShowPoster({ show, width }) {
     <Picture
       url={show.poster_url}
       fallback={fallback}
-      style={{ width, height: width * 1.5, borderRadius: 4 + width / 12 }}
+      style={[styles.poster, { width, height: width * 1.5, borderRadius: 4 + width / 12 }]}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  poster: { borderWidth: 1, borderColor: colors.borderStrong },
   fallback: { flex: 1, justifyContent: 'flex-end' },
 });

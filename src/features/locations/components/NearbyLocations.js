@@ -11,6 +11,8 @@ import { usePageNavigation } from '../../catalog/hooks/usePageNavigation';
 import { selectManifest } from '../../catalog/manifestSlice';
 import { useGetNearbyPinsQuery } from '../services/nearbyApi';
 
+const CARD_WIDTH = 200;
+
 export default function NearbyLocations({ location: { id, lat, lng } }) {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
@@ -22,12 +24,12 @@ export default function NearbyLocations({ location: { id, lat, lng } }) {
       <Section title={t('locations.nearby')}>
         <HorizontalList>
           {matches.map(({ pin, distanceMeters }) => (
-            <LocationCard key={pin.id} location={pin} onPress={openLocation}>
-              <AppText variant="secondary" color="body" numberOfLines={1}>
-                {formatShowTitles(t, pin)}
-              </AppText>
+            <LocationCard key={pin.id} location={pin} width={CARD_WIDTH} onPress={openLocation}>
               <AppText variant="caption" color="link">
                 {t('locations.distanceFromHere', { distance: formatDistance(distanceMeters) })}
+              </AppText>
+              <AppText variant="secondary" color="body" numberOfLines={2}>
+                {formatShowTitles(t, pin)}
               </AppText>
             </LocationCard>
           ))}

@@ -11,7 +11,7 @@ export default function PeopleSection({ title, people, getRole }) {
   return (
     people.length > 0 && (
       <Section title={title}>
-        <HorizontalList gap={spacing.xs}>
+        <HorizontalList gap={spacing.sm}>
           {people.map((person, index) => (
             // Focusable, so that a keyboard can scroll the list.
             <View key={index} accessible tabIndex={0} style={styles.person}>
