@@ -5,7 +5,13 @@ import * as endpoints from './endpoints.js';
 import { createTestServices, runCallable } from './testing/createTestServices.js';
 
 const EXPECTED_ACCESS = {
-  public: ['getShowDetails', 'redeemSignInCode', 'requestSignInLink', 'unregisterPushToken'],
+  public: [
+    'getShowDetails',
+    'redeemAppleHandle',
+    'redeemSignInCode',
+    'requestSignInLink',
+    'unregisterPushToken',
+  ],
   curator: ['resolveReport', 'saveLocation', 'setLocationState'],
 };
 const MEMBER = { uid: 'member-1' };

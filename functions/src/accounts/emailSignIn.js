@@ -11,7 +11,7 @@ import times from 'lodash/times.js';
 import { createError } from '../core/createError.js';
 import { defineCallable } from '../core/defineCallable.js';
 import { hashText } from '../core/hashText.js';
-import { checkRateLimit } from '../core/rateLimit.js';
+import { checkRateLimit, releaseRateLimit } from '../core/rateLimit.js';
 import { buildSignInMail } from './buildSignInMail.js';
 import { ignoreMissingUser } from './ignoreMissingUser.js';
 
@@ -26,6 +26,7 @@ export const CALLER_LIMIT = { ...ADDRESS_LIMIT, name: 'sign-in-caller', maxCount
 // Omits 0, O, 1, I and L, which are misread when typed from another screen.
 const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 const CODE_HASH_BYTES = 32;
+const MIN_PERMANENT_SMTP_STATUS = 500;
 
 function generateCode() {
   return times(SIGN_IN_CODE_LENGTH, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');
@@ -40,20 +41,31 @@ function getCodeReference(db, email) {
   return db.doc(`sign_in_codes/${hashText(email)}`);
 }
 
-function storeCode(context, email, code) {
-  const { db, getNowMs, ip } = context;
-  return db.runTransaction(async (transaction) => {
+function consumeRequestLimits(context, email) {
+  return context.db.runTransaction(async (transaction) => {
     const eventRecorders = [
-      await checkRateLimit(context, transaction, CALLER_LIMIT, hashText(String(ip))),
+      await checkRateLimit(context, transaction, CALLER_LIMIT, hashText(String(context.ip))),
       await checkRateLimit(context, transaction, ADDRESS_LIMIT, hashText(email)),
     ];
     eventRecorders.forEach((recordEvent) => recordEvent());
-    transaction.set(getCodeReference(db, email), {
-      code_hash: await hashCode(email, code),
-      attempt_count: 0,
-      expires_at: new Date(getNowMs() + SIGN_IN_CODE_LIFETIME_MS),
-    });
   });
+}
+
+async function sendSignInMail(context, { email, locale, code }) {
+  const { logger, mailer, settings } = context;
+  const appPath = `sign-in?${new URLSearchParams({ email, code })}`;
+  const link = buildShareUrl(settings.PUBLIC_BASE_URL, appPath);
+  try {
+    await mailer.sendMail(buildSignInMail({ email, locale, code, link }));
+  } catch (error) {
+    // The SMTP error text can contain the recipient's address.
+    logger.error('sendMail failed', { code: error.code, responseCode: error.responseCode });
+    // Retries during an SMTP outage must not exhaust ADDRESS_LIMIT. CALLER_LIMIT still bounds them.
+    await releaseRateLimit(context, ADDRESS_LIMIT, hashText(email));
+    throw error.command === 'RCPT TO' && error.responseCode >= MIN_PERMANENT_SMTP_STATUS
+      ? createError('failed-precondition', 'mail_refused', 'The SMTP server rejected the recipient')
+      : createError('unavailable', 'mail_not_sent', 'The SMTP server did not accept the mail');
+  }
 }
 
 async function getOrCreateUser({ auth, db }, email) {
@@ -82,7 +94,7 @@ export const requestSignInLink = defineCallable({
   access: 'public',
   schema: signInRequestSchema,
   async handle(context, { email, locale }) {
-    const { logger, mailer, settings } = context;
+    const { db, getNowMs, mailer, settings } = context;
     if (!mailer || !settings.PUBLIC_BASE_URL) {
       throw createError(
         'failed-precondition',
@@ -90,19 +102,16 @@ export const requestSignInLink = defineCallable({
         'SMTP_URL, MAIL_FROM or PUBLIC_BASE_URL is not set',
       );
     }
+    await consumeRequestLimits(context, email);
     const code = generateCode();
-    await storeCode(context, email, code);
-    const link = buildShareUrl(
-      settings.PUBLIC_BASE_URL,
-      `sign-in?${new URLSearchParams({ email, code })}`,
-    );
-    try {
-      await mailer.sendMail(buildSignInMail({ email, locale, code, link }));
-    } catch (error) {
-      // The SMTP error text can contain the recipient's address.
-      logger.error('sendMail failed', { code: error.code, responseCode: error.responseCode });
-      throw createError('unavailable', 'mail_not_sent', 'The SMTP server did not accept the mail');
-    }
+    const codeHash = await hashCode(email, code);
+    // The mail is sent first, so that a failure leaves the previous code valid.
+    await sendSignInMail(context, { email, locale, code });
+    await getCodeReference(db, email).set({
+      code_hash: codeHash,
+      attempt_count: 0,
+      expires_at: new Date(getNowMs() + SIGN_IN_CODE_LIFETIME_MS),
+    });
   },
 });
 

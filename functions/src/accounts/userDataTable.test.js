@@ -7,6 +7,7 @@ import range from 'lodash/range.js';
 import { globSync } from 'tinyglobby';
 import { createMemberDocuments } from '../testing/createMemberDocuments.js';
 import { createTestServices, runCallable } from '../testing/createTestServices.js';
+import { findDocumentPaths } from '../testing/findDocumentPaths.js';
 import { deleteAccount, FINAL_PASS_DELAY_MS, finishAccountDeletions } from './accountDeletion.js';
 import { ensureUser } from './ensureUser.js';
 import { PAGE_SIZE } from './eraseUserDocuments.js';
@@ -55,15 +56,6 @@ function writeDocuments(db, documents) {
   return batch.commit();
 }
 
-/** Returns the paths of the documents, in any collection, whose id or fields contain `text`. */
-async function findPaths(db, text) {
-  const snapshots = await Promise.all((await db.listCollections()).map((query) => query.get()));
-  return snapshots
-    .flatMap(({ docs }) => docs)
-    .filter((document) => JSON.stringify([document.id, document.data()]).includes(text))
-    .map(({ ref }) => ref.path);
-}
-
 async function createServices() {
   const services = createTestServices({ mediaStore: { removeUserFiles: mock.fn(async () => {}) } });
   await services.auth.createUser({ uid: UID, email: 'robin@setward.test' });
@@ -98,13 +90,16 @@ test('deleteAccount leaves the uid only in deletions, and keeps unrelated docume
     db,
     Object.fromEntries(range(PAGE_SIZE).map((id) => [`favorites/${UID}_${id}`, { user_id: UID }])),
   );
-  const unrelatedPaths = difference(await findPaths(db, OTHER_UID), await findPaths(db, UID));
+  const unrelatedPaths = difference(
+    await findDocumentPaths(db, OTHER_UID),
+    await findDocumentPaths(db, UID),
+  );
 
   await runCallable(deleteAccount, services, {}, { uid: UID });
 
-  assert.deepEqual(await findPaths(db, UID), [`deletions/${UID}`]);
-  assert.deepEqual(await findPaths(db, OTHER_UID), unrelatedPaths);
-  assert.deepEqual(await findPaths(db, DELETED_USER_ID), ['locations/L1']);
+  assert.deepEqual(await findDocumentPaths(db, UID), [`deletions/${UID}`]);
+  assert.deepEqual(await findDocumentPaths(db, OTHER_UID), unrelatedPaths);
+  assert.deepEqual(await findDocumentPaths(db, DELETED_USER_ID), ['locations/L1']);
   assert.deepEqual(mediaStore.removeUserFiles.mock.calls[0].arguments, [UID]);
   await assert.rejects(auth.getUser(UID), { code: 'auth/user-not-found' });
   await assert.rejects(runCallable(ensureUser, services, { locale: 'en' }, { uid: UID }), {
@@ -123,7 +118,7 @@ test('finishAccountDeletions repeats failed steps and removes late writes', asyn
   ];
   await runCallable(deleteAccount, services, {}, { uid: UID });
   failingMocks.forEach((method) => method.mock.restore());
-  assert.ok((await findPaths(db, UID)).includes(`users/${UID}`));
+  assert.ok((await findDocumentPaths(db, UID)).includes(`users/${UID}`));
 
   await finishAccountDeletions.run(services);
   await assert.rejects(auth.getUser(UID), { code: 'auth/user-not-found' });
@@ -137,7 +132,7 @@ test('finishAccountDeletions repeats failed steps and removes late writes', asyn
 
   await finishAccountDeletions.run(services);
   assert.equal((await readCompletedAt()).toMillis(), clock.nowMs);
-  assert.deepEqual(await findPaths(db, UID), [`deletions/${UID}`]);
+  assert.deepEqual(await findDocumentPaths(db, UID), [`deletions/${UID}`]);
 });
 
 test('exportAccountData omits tokens, and blocks and reports by other users', async () => {

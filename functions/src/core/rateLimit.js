@@ -1,6 +1,10 @@
 import { MINUTE_MS } from '@setward/domain/time';
 import { createError } from './createError.js';
 
+function getLimitReference(db, { name }, subjectId) {
+  return db.doc(`rate_limits/${subjectId}_${name}`);
+}
+
 /**
  * Checks a sliding-window limit among the reads of `transaction`, and returns `recordEvent`, which
  * the caller invokes among its writes. At the limit it throws `resource-exhausted` with the details
@@ -11,7 +15,7 @@ import { createError } from './createError.js';
  */
 export async function checkRateLimit({ db, getNowMs }, transaction, limit, subjectId) {
   const { name, maxCount, windowMs, reason = 'rate_limited' } = limit;
-  const reference = db.doc(`rate_limits/${subjectId}_${name}`);
+  const reference = getLimitReference(db, limit, subjectId);
   const snapshot = await transaction.get(reference);
   const nowMs = getNowMs();
   const eventTimesMs = (snapshot.get('event_times_ms') ?? []).filter(
@@ -40,5 +44,15 @@ export function consumeRateLimit(services, limit, subjectId) {
   return services.db.runTransaction(async (transaction) => {
     const recordEvent = await checkRateLimit(services, transaction, limit, subjectId);
     recordEvent();
+  });
+}
+
+/** Removes the latest counted event, for an operation that failed after it was counted. */
+export function releaseRateLimit({ db }, limit, subjectId) {
+  return db.runTransaction(async (transaction) => {
+    const snapshot = await transaction.get(getLimitReference(db, limit, subjectId));
+    transaction.update(snapshot.ref, {
+      event_times_ms: snapshot.get('event_times_ms').slice(0, -1),
+    });
   });
 }
