@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { localeSelected } from '../../i18n/localeSlice';
 import { getUserPrefix } from '../../sync/storageKeys';
-import { selectPendingCount, selectUid } from '../../sync/userDataSlice';
+import { getCollectionSelector, selectPendingCount, selectUid } from '../../sync/userDataSlice';
 import {
   advanceTime,
   createMemberBackend,
@@ -84,4 +84,29 @@ test('signs out despite a stalled or throwing step, and syncs the queue at the n
   backend.setUser({ uid: TEST_UID });
   await advanceTime();
   expect(backend.findRecords({ collection: 'profiles' })[0].bio).toBe('offline');
+});
+
+test('gives the next user neither a late reply nor a queued write of the previous user', async () => {
+  const backend = createMemberBackend();
+  const listenToRecords = jest.spyOn(backend, 'listenToRecords');
+  const { setConnected, store } = await createTestApp({ backend, auth: backend });
+  const [, deliverRoutes] = listenToRecords.mock.calls.find(
+    ([{ collection }]) => collection === 'routes',
+  );
+  await setConnected(false);
+  const writeChange = jest.spyOn(backend, 'writeChange');
+  store.dispatch(updateProfile({ bio: 'offline' }));
+  store.dispatch(signOutUser());
+  await advanceTime(SIGN_OUT_STEP_TIMEOUT_MS);
+
+  backend.setUser({ uid: 'user-2' });
+  await setConnected(true);
+  await advanceTime();
+  deliverRoutes([{ id: 'route-1', user_id: TEST_UID, name: 'London', stop_ids: [] }]);
+  await advanceTime(10_000);
+
+  expect(selectUid(store.getState())).toBe('user-2');
+  expect(getCollectionSelector('routes')(store.getState())).toEqual({});
+  expect(getCollectionSelector('profiles')(store.getState())).toEqual({});
+  expect(writeChange).not.toHaveBeenCalled();
 });
