@@ -2,7 +2,7 @@ import { UNSAVED_JOURNEY_TTL_MS } from '@setward/domain/journeys';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
 import { defineTrigger } from '../core/defineTrigger.js';
 
-const BATCH_SIZE = 200;
+export const EXPIRY_BATCH_SIZE = 200;
 
 export const expireJourneys = defineTrigger({
   trigger: onSchedule,
@@ -13,7 +13,7 @@ export const expireJourneys = defineTrigger({
       .where('is_saved', '==', false)
       .where('created_at', '<=', new Date(getNowMs() - UNSAVED_JOURNEY_TTL_MS))
       .select()
-      .limit(BATCH_SIZE);
+      .limit(EXPIRY_BATCH_SIZE);
     let deletedCount;
     do {
       // The transaction spares a journey that is saved between the query and the delete.
@@ -22,6 +22,6 @@ export const expireJourneys = defineTrigger({
         snapshot.forEach(({ ref }) => transaction.delete(ref));
         return snapshot.size;
       });
-    } while (deletedCount === BATCH_SIZE);
+    } while (deletedCount === EXPIRY_BATCH_SIZE);
   },
 });
