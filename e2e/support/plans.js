@@ -1,7 +1,9 @@
+import { expect } from '@playwright/test';
 import { getLocationId } from '@setward/domain/catalogIds';
 import { MAX_MEMBER_JOURNEYS_PER_DAY } from '@setward/domain/plans';
 import { toRecord } from '@setward/domain/records';
 import { HOUR_MS } from '@setward/domain/time';
+import escapeRegExp from 'lodash/escapeRegExp.js';
 import times from 'lodash/times.js';
 import { saveItems } from '../../dev/seed/saveItems.js';
 import { createRouteDocument } from '../../dev/seed/seedPlans.js';
@@ -23,17 +25,21 @@ const LONDON_SOURCE_IDS = {
 
 export const LONDON_STOP_NAMES = Object.keys(LONDON_SOURCE_IDS);
 
+// Any other name stands for a location that is not in the catalog.
+function getSourceId(stopName) {
+  return LONDON_SOURCE_IDS[stopName] ?? stopName;
+}
+
 export function getStopId(stopName) {
-  return getLocationId(LONDON_SOURCE_IDS[stopName]);
+  return getLocationId(getSourceId(stopName));
 }
 
 export function saveFavorites(uid, stopNames) {
   return saveItems(connectToStack(), uid, { locationIds: stopNames.map(getStopId) });
 }
 
-/** Writes a route and returns its id. A name that is not in the catalog is an unavailable stop. */
 export function createRoute(uid, name, stopNames = LONDON_STOP_NAMES.slice(0, 2)) {
-  const sourceIds = stopNames.map((stopName) => LONDON_SOURCE_IDS[stopName] ?? stopName);
+  const sourceIds = stopNames.map(getSourceId);
   return createRouteDocument(connectToStack(), uid, { name, sourceIds });
 }
 
@@ -60,6 +66,27 @@ export function queueAiReply(reply) {
   });
 }
 
+export function getButton(page, name) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+/** Taps the card of a route or journey. */
+export function openItinerary(page, title) {
+  return getButton(page, new RegExp(`^${escapeRegExp(title)}`)).tap();
+}
+
+export function expectStops(page, stopNames) {
+  return expect(page.getByTestId('stop')).toHaveText(
+    stopNames.map((name, index) => new RegExp(`${index + 1}${escapeRegExp(name)}`)),
+  );
+}
+
+/** Waits for the app to open a URL, and returns it decoded. */
+export async function takeOpenedUrl({ openedUrls }) {
+  await expect.poll(() => openedUrls).toHaveLength(1);
+  return decodeURIComponent(openedUrls.pop());
+}
+
 /** Selects a city in the generator. */
 export async function selectArea(page, city, fieldLabel = 'Choose a city or area') {
   await page.getByRole('button', { name: fieldLabel }).tap();
@@ -70,12 +97,12 @@ export async function selectArea(page, city, fieldLabel = 'Choose a city or area
 
 /** Taps Generate and accepts the disclosure that precedes a user's first journey. */
 export async function submitFirstGeneration(page) {
-  await page.getByRole('button', { name: 'Generate', exact: true }).tap();
-  await page.getByRole('button', { name: 'Agree and continue' }).tap();
+  await getButton(page, 'Generate').tap();
+  await getButton(page, 'Agree and continue').tap();
 }
 
 /** Taps the visible button named `menuName`, then the item `itemName` of the sheet that opens. */
 export async function selectMenuItem(page, menuName, itemName) {
-  await page.getByRole('button', { name: menuName, exact: true }).tap();
+  await getButton(page, menuName).tap();
   await page.getByRole('dialog').getByText(itemName, { exact: true }).tap();
 }

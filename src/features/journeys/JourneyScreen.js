@@ -11,7 +11,7 @@ export default function JourneyScreen({ navigation, route }) {
   const { t } = useTranslation();
   const journey = useSelector((state) => selectJourneysById(state)[route.params.journeyId]);
   const isLoading = useSelector((state) => selectIsCollectionLoading(state, 'journeys'));
-  if (journey?.plan) {
+  if (journey) {
     return <JourneyDetail key={journey.id} journey={journey} />;
   }
   return (

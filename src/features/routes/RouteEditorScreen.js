@@ -15,7 +15,7 @@ import { fonts, spacing } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
 import { useUnsavedChangesGuard } from '../../ui/useUnsavedChangesGuard';
 import AddStopsButton from './components/AddStopsButton';
-import EditableStopRow from './components/EditableStopRow';
+import RouteStop from './components/RouteStop';
 import MapLinkButton from './components/MapLinkButton';
 import PathOverview from './components/PathOverview';
 import ShortestOrderButton from './components/ShortestOrderButton';
@@ -135,7 +135,7 @@ export default function RouteEditorScreen({ navigation, route: { params } }) {
         data={stopList.stops}
         keyExtractor={(stop) => stop.id}
         renderItem={({ item: stop, index }) => (
-          <EditableStopRow
+          <RouteStop
             stop={stop}
             moveItems={getMoveItems(index)}
             onPress={() => showStopMenu(stop, index)}

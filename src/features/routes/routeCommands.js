@@ -7,10 +7,7 @@ import { saveDraft } from './routeDrafts';
 import { selectDraftsById, selectRoutesById } from './routeSelectors';
 
 export function showRouteLimit() {
-  return (dispatch) => {
-    dispatch(navigateTo('Premium', { reason: 'routes' }));
-    showToast(i18n.t('routes.keptAsDraft'), { tone: 'info' });
-  };
+  return navigateTo('Premium', { reason: 'routes' });
 }
 
 function restoreDraft({ payload: route, queuedAt }, error) {

@@ -16,3 +16,12 @@ export function selectRouteName(state, { name, stop_ids: [firstStopId] }) {
 export function formatLinkPart({ startIndex, stops }) {
   return i18n.t('routes.part', { first: startIndex + 1, last: startIndex + stops.length });
 }
+
+/** Returns the `name` of a stop from useStops, and a `status` when it is left out of the path. */
+export function describeStop({ name, is_available: isAvailable }) {
+  const statusKey = isAvailable === false ? 'catalog.noLongerAvailable' : 'routes.notReadyOffline';
+  return {
+    name: name ?? i18n.t('catalog.unknownLocation'),
+    status: isAvailable ? undefined : i18n.t(statusKey),
+  };
+}

@@ -33,12 +33,16 @@ export default function InterestsField({ interests, areaShowTitles = [], onChang
     0,
     MAX_SUGGESTION_COUNT,
   );
-  const groups = [
+  const suggestionGroups = [
     { title: t('journeys.fromWatchlist'), values: watchlistSuggestions },
     { title: t('journeys.filmedHere'), values: areaSuggestions },
-    { title: t('journeys.genresTitle'), values: JOURNEY_GENRES },
   ].filter(({ values }) => values.length > 0);
-  const otherInterests = difference(interests, ...groups.map(({ values }) => values));
+  const otherShowTitles = difference(
+    interests,
+    watchlistSuggestions,
+    areaSuggestions,
+    JOURNEY_GENRES,
+  );
 
   function changeInterests(values) {
     if (values.length > MAX_JOURNEY_INTERESTS) {
@@ -68,15 +72,19 @@ export default function InterestsField({ interests, areaShowTitles = [], onChang
 
   return (
     <Section title={t('journeys.interests')}>
-      {groups.map(({ title, values }) => (
+      {suggestionGroups.map(({ title, values }) => (
         <View key={title}>
           <AppText variant="secondary">{title}</AppText>
           <HorizontalList gap={spacing.sm}>{values.map(renderChip)}</HorizontalList>
         </View>
       ))}
       <View style={styles.chips}>
-        {otherInterests.map(renderChip)}
+        {otherShowTitles.map(renderChip)}
         <Chip icon="search" iconColor="link" label={t('journeys.addShow')} onPress={pickShow} />
+      </View>
+      <View>
+        <AppText variant="secondary">{t('journeys.genresTitle')}</AppText>
+        <View style={styles.chips}>{JOURNEY_GENRES.map(renderChip)}</View>
       </View>
     </Section>
   );

@@ -15,7 +15,6 @@ import Hero from '../../../ui/Hero';
 import HeroScreen from '../../../ui/HeroScreen';
 import IconButton from '../../../ui/IconButton';
 import Notice from '../../../ui/Notice';
-import SegmentedControl from '../../../ui/SegmentedControl';
 import LocationPicture from '../../catalog/components/LocationPicture';
 import { useStops } from '../../routes/hooks/useStops';
 import { shareItineraryText } from '../../routes/services/shareItinerary';
@@ -24,6 +23,7 @@ import { useJourneyGeneration } from '../hooks/useJourneyGeneration';
 import { useJourneyMenu } from '../hooks/useJourneyMenu';
 import { saveJourney } from '../journeyCommands';
 import { formatJourneyCaption, toItinerary } from '../journeyText';
+import DayTabs from './DayTabs';
 import GenerationProgress from './GenerationProgress';
 import JourneyDay from './JourneyDay';
 import JourneyStatus from './JourneyStatus';
@@ -62,7 +62,7 @@ export default function JourneyDetail({ journey }) {
   const coverStop = maxBy(stops, (stop) => (stop.artwork ? 1 : 0));
   const hero = (
     <Hero
-      height={240}
+      height={224}
       picture={<LocationPicture location={coverStop} style={StyleSheet.absoluteFill} />}
     >
       <AppText role="heading" variant="display">
@@ -121,16 +121,7 @@ export default function JourneyDetail({ journey }) {
       {plan.length < days && (
         <Notice message={t('journeys.fewLocations', { count: plan.length })} />
       )}
-      {plan.length > 1 && (
-        <SegmentedControl
-          options={plan.map(({ day }, index) => ({
-            value: index,
-            label: t('journeys.day', { day }),
-          }))}
-          value={dayIndex}
-          onChange={setDayIndex}
-        />
-      )}
+      {plan.length > 1 && <DayTabs plan={plan} dayIndex={dayIndex} onChange={setDayIndex} />}
       <JourneyDay
         dayPlan={plan[dayIndex]}
         status={<JourneyStatus journey={journey} isReadyOffline={isReadyOffline} />}

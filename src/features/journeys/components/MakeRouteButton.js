@@ -2,16 +2,18 @@ import { getPlanLocationIds } from '@setward/domain/journeys';
 import { MAX_ROUTE_NAME_LENGTH, MAX_ROUTE_STOPS } from '@setward/domain/schemas/routes';
 import { toSingleLine } from '@setward/domain/singleLineText';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import AppText from '../../../ui/AppText';
 import Button from '../../../ui/Button';
 import { useDialogs } from '../../../ui/dialogs/useDialogs';
 import ListGroup from '../../../ui/ListGroup';
 import ListRow from '../../../ui/ListRow';
+import { selectSavedLocations } from '../../catalog/savedPages';
 import { openAsRoute } from '../../routes/routeActions';
 
 function DayPicker({ plan, onSelect }) {
   const { t } = useTranslation();
+  const locations = useSelector(selectSavedLocations);
   return (
     <>
       <AppText>{t('journeys.chooseDay', { max: MAX_ROUTE_STOPS })}</AppText>
@@ -20,6 +22,9 @@ function DayPicker({ plan, onSelect }) {
           <ListRow
             key={dayPlan.day}
             title={t('journeys.day', { day: dayPlan.day })}
+            subtitle={dayPlan.stops
+              .flatMap((stop) => locations[stop.location_id]?.name ?? [])
+              .join(t('catalog.listSeparator'))}
             value={t('routes.stopCount', { count: dayPlan.stops.length })}
             onPress={() => onSelect(dayPlan)}
           />

@@ -1,8 +1,8 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectIsCollectionLoading } from '../../../sync/selectors';
 import AppText from '../../../ui/AppText';
-import Button from '../../../ui/Button';
+import Chip from '../../../ui/Chip';
 import EmptyState from '../../../ui/EmptyState';
 import RecordList from '../../../ui/RecordList';
 import Skeleton from '../../../ui/Skeleton';
@@ -23,19 +23,16 @@ export default function ItineraryList({
 }) {
   const isLoading = useSelector((state) => selectIsCollectionLoading(state, collection));
   const header = (
-    <>
-      <Button {...createButton} />
-      {usage && (
-        <AppText variant="secondary" align="center">
-          {usage}
-        </AppText>
-      )}
-    </>
+    <View style={styles.header}>
+      <AppText variant="secondary" style={styles.usage}>
+        {usage}
+      </AppText>
+      <Chip {...createButton} iconColor="link" />
+    </View>
   );
   return (
     <RecordList
       ListHeaderComponent={listProps.data.length > 0 ? header : null}
-      ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={
         isLoading ? (
           <Skeleton />
@@ -53,5 +50,11 @@ export default function ItineraryList({
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.sm, paddingBottom: spacing.md },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingBottom: spacing.md,
+  },
+  usage: { flex: 1 },
 });

@@ -10,8 +10,9 @@ import { StyleSheet, View } from 'react-native';
 import Button from '../../../ui/Button';
 import { useDialogs } from '../../../ui/dialogs/useDialogs';
 import Icon from '../../../ui/Icon';
-import IconButton from '../../../ui/IconButton';
 import { openExternalUrl } from '../../../ui/openExternalUrl';
+import { colors, radii } from '../../../ui/theme';
+import Touchable from '../../../ui/Touchable';
 import LinkPartPicker from './LinkPartPicker';
 
 const TRAVEL_MODE_ICONS = { walking: 'walk', driving: 'car' };
@@ -54,15 +55,15 @@ export default function MapLinkButton({ stopList: { path, isLoaded } }) {
 
   return (
     <View style={styles.row}>
-      <IconButton
-        icon={TRAVEL_MODE_ICONS[travelMode]}
-        color="link"
-        variant="filled"
+      <Touchable
         label={t('routes.travelModeValue', { mode: t(`routes.travelModes.${travelMode}`) })}
         disabled={isDisabled}
         onPress={pickTravelMode}
         style={styles.modeButton}
-      />
+      >
+        <Icon name={TRAVEL_MODE_ICONS[travelMode]} size={22} color="link" />
+        <Icon name="chevron-down" size={12} color="muted" />
+      </Touchable>
       <Button
         variant="secondary"
         label={t('routes.openInGoogleMaps')}
@@ -76,6 +77,14 @@ export default function MapLinkButton({ stopList: { path, isLoaded } }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 2 },
-  modeButton: { height: 'auto', borderTopRightRadius: 0, borderBottomRightRadius: 0 },
+  modeButton: {
+    width: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderTopLeftRadius: radii.button,
+    borderBottomLeftRadius: radii.button,
+    backgroundColor: colors.border,
+  },
   linkButton: { flexGrow: 1, flexShrink: 1, borderTopLeftRadius: 0, borderBottomLeftRadius: 0 },
 });

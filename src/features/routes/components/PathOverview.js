@@ -6,12 +6,12 @@ import { spacing } from '../../../ui/theme';
 import { useStopsCaption } from '../hooks/useStopsCaption';
 
 /** The map and the total distance of `stopList`, the result of useStops. */
-export default function PathOverview({ stopList, action }) {
+export default function PathOverview({ stopList, mapHeight = 162, action }) {
   const { t } = useTranslation();
   const caption = useStopsCaption(stopList);
   return (
     <View style={styles.overview}>
-      <MiniMap stops={stopList.path} height={162} />
+      <MiniMap stops={stopList.path} height={mapHeight} />
       <View style={styles.row}>
         <View style={styles.text}>
           <AppText variant="label">{caption}</AppText>

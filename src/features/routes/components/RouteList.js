@@ -73,7 +73,11 @@ export default function RouteList() {
         label: t('routes.new'),
         onPress: () => dispatch(requireAccount(openRouteEditor())),
       }}
-      usage={maxCount !== Infinity && t('routes.usage', { used: savedCount, max: maxCount })}
+      usage={
+        maxCount === Infinity
+          ? t('routes.savedCount', { count: savedCount })
+          : t('routes.usage', { used: savedCount, max: maxCount })
+      }
       emptyState={{
         scene: 'bridge',
         title: t('routes.emptyTitle'),
