@@ -3,6 +3,8 @@ import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { wrapLongitude } from '@setward/domain/geo';
+import countries from 'i18n-iso-countries';
+import chunk from 'lodash/chunk.js';
 import { feature, merge, mesh } from 'topojson-client';
 
 const require = createRequire(import.meta.url);
@@ -82,8 +84,9 @@ function smoothLine(positions, iterationCount = 3) {
   return smoothLine([positions[0], ...cutPositions, positions.at(-1)], iterationCount - 1);
 }
 
+// In the package's `land` object, the polygon of Africa and Eurasia is empty.
 export function readCoarseLand() {
-  return readWorldPolygons('continent', 'land');
+  return readWorldPolygons('country', 'countries');
 }
 
 export function readSeas() {
@@ -100,6 +103,10 @@ export function readInlandFeatures() {
   ];
 }
 
+function readCityLines(kind) {
+  return Object.values(cityDetails[kind]).map((coordinates) => chunk(coordinates, 2));
+}
+
 export function readCityFeatures() {
   const london = readVegaDataset('londonBoroughs.json');
   const riverbanks = merge(london, london.objects.boroughs.geometries).coordinates.map((rings) =>
@@ -110,16 +117,18 @@ export function readCityFeatures() {
     createFeature('riverbank', 'MultiPolygon', riverbanks),
     createMeshFeature('districtBorder', london, 'boroughs', isSharedArc),
     createMeshFeature('transit', readVegaDataset('londonTubeLines.json'), 'line'),
-    ...Object.values(cityDetails.rivers).map((line) =>
+    ...readCityLines('parks').map((ring) => createFeature('park', 'Polygon', [[...ring, ring[0]]])),
+    createFeature('road', 'MultiLineString', readCityLines('roads')),
+    ...readCityLines('rivers').map((line) =>
       createFeature('cityRiver', 'LineString', smoothLine(line)),
     ),
   ];
 }
 
-/** A country's `name` is its ISO 3166 alpha-3 code. Larger countries come first. */
+/** A country's `name` is its ISO 3166 alpha-2 code. Larger countries come first. */
 export function readCountries() {
   return feature(world, world.objects.countries)
-    .features.filter(({ id, properties }) => id && properties.ct)
+    .features.filter(({ id, properties }) => id && countries.isValid(id) && properties.ct)
     .map(
       ({
         id,
@@ -129,7 +138,7 @@ export function readCountries() {
         geometry,
       }) => ({
         kind: 'country',
-        name: id,
+        name: countries.alpha3ToAlpha2(id),
         lat,
         lng,
         areaSquareDegrees: Math.round(getAreaSquareDegrees(geometry)),

@@ -5,6 +5,7 @@ import orderBy from 'lodash/orderBy';
 import { useEffect, useState } from 'react';
 import { useFormatters } from '../../src/i18n/useFormatters';
 import { mapColors } from '../../src/ui/map/mapTheme';
+import { getMarkerBox } from '../../src/ui/map/markerBoxes';
 import { fonts } from '../../src/ui/theme';
 import { layOutLabels } from './layOutLabels';
 import { getNearestCopy } from './leafletCamera';
@@ -18,13 +19,13 @@ const LABEL_STYLES = {
   country: {
     characterWidth: 8.4,
     font: `10px ${fonts.semibold}`,
-    color: '#8A8F9F',
+    color: mapColors.label,
     letterSpacing: '1.2px',
     textTransform: 'uppercase',
   },
   majorCity: { characterWidth: 7.6, font: `13px ${fonts.semibold}`, color: mapColors.cityLabel },
-  city: { characterWidth: 6.4, font: `12px ${fonts.regular}`, color: mapColors.label },
-  district: { characterWidth: 6.4, font: `12px ${fonts.regular}`, color: mapColors.label },
+  city: { characterWidth: 6, font: `11px ${fonts.regular}`, color: mapColors.label },
+  district: { characterWidth: 6, font: `11px ${fonts.regular}`, color: mapColors.label },
 };
 
 /** `onLabelsChange` receives the labels of the loaded tiles at the map's zoom. */
@@ -86,16 +87,12 @@ function createLabelLayer(map, labels, markers, formatCountry) {
       return { ...locatePoint(label), text, style, width: text.length * characterWidth };
     },
   );
-  const obstacles = markers.map((marker) => ({
-    ...locatePoint(marker),
-    width: marker.size,
-    height: marker.size,
-  }));
+  const obstacles = markers.map((marker) => getMarkerBox(marker, locatePoint(marker)));
   return L.layerGroup(layOutLabels(candidates, obstacles).map(createLabelMarker));
 }
 
 /** Draws the dev server's tiles on `map`, with labels that avoid each other and `markers`. */
-export default function Basemap({ map, markers, padding }) {
+export default function Basemap({ map, markers }) {
   const { formatCountry } = useFormatters();
   const [labels, setLabels] = useState([]);
 
@@ -111,9 +108,9 @@ export default function Basemap({ map, markers, padding }) {
 
   return (
     <div
-      className={padding.bottom > 0 ? 'map-credit map-credit-vertical' : 'map-credit'}
+      className="map-credit"
       data-text={CREDIT}
-      style={{ bottom: padding.bottom, color: mapColors.label, fontFamily: fonts.regular }}
+      style={{ color: mapColors.label, fontFamily: fonts.regular }}
     />
   );
 }

@@ -17,8 +17,9 @@ import {
   NO_PADDING,
   ROUTE_LINE_WIDTH,
 } from '../../src/ui/map/mapTheme';
+import MarkerList from '../../src/ui/map/MarkerList';
 import Basemap from './Basemap';
-import BrowserMarker from './BrowserMarker';
+import BrowserMarker, { LeafletMapContext } from './BrowserMarker';
 import { getCamera, getContainerCenter, getNearestCopy } from './leafletCamera';
 
 const NO_ITEMS = [];
@@ -124,11 +125,15 @@ export default function BrowserMapView({
   return (
     <>
       <div ref={containerRef} data-testid="map" style={CONTAINER_STYLE} />
-      {map && <Basemap map={map} markers={markers} padding={padding} />}
-      {map &&
-        markers.map((marker) => (
-          <BrowserMarker key={marker.key} map={map} marker={marker} centerLng={centerLng} />
-        ))}
+      {map && (
+        <LeafletMapContext value={map}>
+          <Basemap map={map} markers={markers} />
+          <MarkerList
+            markers={markers.map((marker) => ({ ...marker, ...getNearestCopy(marker, centerLng) }))}
+            MarkerView={BrowserMarker}
+          />
+        </LeafletMapContext>
+      )}
     </>
   );
 }

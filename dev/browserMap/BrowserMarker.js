@@ -1,15 +1,21 @@
 import L from 'leaflet';
-import { useEffectEvent, useLayoutEffect, useState } from 'react';
+import { createContext, useContext, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { createPortal } from 'react-dom';
-import { getNearestCopy } from './leafletCamera';
 
 // Leaflet adds a marker's y coordinate to its z-index.
 const Z_INDEX_STEP = 10_000;
 const ACTIVATION_KEYS = ['Enter', ' '];
 
-function createLayer({ lat, lng, size, zIndex, onPress }, contentElement) {
+export const LeafletMapContext = createContext(null);
+
+function createLayer({ lat, lng, width, height, anchorY, zIndex, onPress }, contentElement) {
   return L.marker([lat, lng], {
-    icon: L.divIcon({ html: contentElement, className: 'map-marker', iconSize: [size, size] }),
+    icon: L.divIcon({
+      html: contentElement,
+      className: 'map-marker',
+      iconSize: [width, height],
+      iconAnchor: [width / 2, anchorY],
+    }),
     zIndexOffset: zIndex * Z_INDEX_STEP,
     interactive: Boolean(onPress),
     keyboard: Boolean(onPress),
@@ -17,15 +23,15 @@ function createLayer({ lat, lng, size, zIndex, onPress }, contentElement) {
   });
 }
 
-export default function BrowserMarker({ map, marker, centerLng }) {
+export default function BrowserMarker({ marker, onPress }) {
+  const map = useContext(LeafletMapContext);
   const [contentElement] = useState(() => document.createElement('div'));
   const [layer] = useState(() => createLayer(marker, contentElement));
-  const { lat, lng } = getNearestCopy(marker, centerLng);
-  const { label } = marker;
+  const { lat, lng, label } = marker;
 
   const handleActivation = useEffectEvent(({ type, originalEvent }) => {
     if (type === 'click' || ACTIVATION_KEYS.includes(originalEvent.key)) {
-      marker.onPress();
+      onPress();
     }
   });
 

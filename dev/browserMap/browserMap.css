@@ -33,16 +33,11 @@
 
 .map-credit {
   position: absolute;
-  left: 12px;
-  padding: 2px;
-  font-size: 7.5px;
+  inset: auto 12px 1px;
+  overflow: hidden;
+  font-size: 7px;
+  text-align: center;
   white-space: nowrap;
   opacity: 0.7;
   pointer-events: none;
-}
-
-.map-credit-vertical {
-  left: 0;
-  writing-mode: vertical-rl;
-  rotate: 180deg;
 }

@@ -1,12 +1,7 @@
-const LABEL_HEIGHT = 16;
-const LABEL_SPACING = { width: 18, height: 20 };
+import { isOverlapping } from '../../src/ui/map/markerBoxes';
 
-function isOverlapping(first, second) {
-  return (
-    Math.abs(first.x - second.x) < (first.width + second.width) / 2 &&
-    Math.abs(first.y - second.y) < (first.height + second.height) / 2
-  );
-}
+const LABEL_HEIGHT = 16;
+const LABEL_SPACING = { width: 44, height: 56 };
 
 /**
  * Returns the `labels` that overlap neither an earlier label nor an obstacle, each with its

@@ -1,8 +1,6 @@
-import { wrapLongitude } from '@setward/domain/geo';
-
 /** Leaflet repeats the world horizontally. Returns the copy of `point` nearest to `referenceLng`. */
 export function getNearestCopy({ lat, lng }, referenceLng) {
-  return { lat, lng: referenceLng + wrapLongitude(lng - referenceLng) };
+  return { lat, lng: lng + 360 * Math.round((referenceLng - lng) / 360) };
 }
 
 function shiftPoint(map, point, zoom, offsetPixels) {

@@ -18,17 +18,19 @@ const GRID_COLOR = 'rgba(255, 255, 255, 0.028)';
 
 // Both lists are in drawing order.
 const LAND_STYLES = [
-  { layer: 'continent', fill: mapColors.land, stroke: mapColors.shoreline, width: 0.8 },
+  { layer: 'country', fill: mapColors.land, stroke: mapColors.shoreline, width: 0.6 },
   { layer: 'land', fill: mapColors.land },
   { layer: 'cityWater', fill: mapColors.water, minZoom: 9 },
   { layer: 'riverbank', fill: mapColors.land, minZoom: 9 },
+  { layer: 'park', fill: mapColors.park, minZoom: 10 },
 ];
 const DETAIL_STYLES = [
   { layer: 'coarseRiver', stroke: mapColors.shoreline, width: 1, minZoom: 3, maxZoom: 9 },
   { layer: 'sea', fill: mapColors.water, stroke: mapColors.shoreline, width: 0.8 },
   { layer: 'cityRiver', stroke: mapColors.water, widthMeters: 140, minZoom: 10 },
-  { layer: 'districtBorder', stroke: mapColors.highway, width: 1, dash: [4, 3], minZoom: 10 },
-  { layer: 'transit', stroke: mapColors.transit, width: 1.4, minZoom: 10 },
+  { layer: 'districtBorder', stroke: mapColors.road, width: 1, dash: [4, 3], minZoom: 10 },
+  { layer: 'transit', stroke: mapColors.transit, width: 1, minZoom: 10 },
+  { layer: 'road', stroke: mapColors.highway, widthMeters: 30, minZoom: 10 },
   { layer: 'stateBorder', stroke: mapColors.highway, width: 0.8, minZoom: 3, maxZoom: 9 },
   { layer: 'countryBorder', stroke: mapColors.boundary, width: 0.8, maxZoom: 10 },
 ];
@@ -79,7 +81,7 @@ function paintCityLights(context, urbanAreas, opacity) {
   context.globalAlpha = 1;
 }
 
-// There is no street data, so a grid shows the map's movement where nothing else is drawn.
+// Most of the world has no street data, so a grid shows the map's movement where nothing else is drawn.
 function paintGrid(context) {
   context.fillStyle = GRID_COLOR;
   for (let offset = TILE_EXTENT / 8; offset < TILE_EXTENT; offset += TILE_EXTENT / 4) {
