@@ -1,8 +1,30 @@
+import { expect } from '@playwright/test';
+
 /** Returns the locators and operations of the Map tab. They do not depend on the language. */
 export function createMapDriver(page) {
   const map = page.getByTestId('map-screen').getByTestId('map');
   const searchField = page.getByTestId('map-screen').getByRole('searchbox');
   const results = page.getByTestId('search-results');
+
+  /** Resolves to the `{ bounds, zoom, viewedAt }` at which the map last stopped, or to null. */
+  function getView() {
+    return page.evaluate(() => window.setwardDev.store.getState().mapView.lastView);
+  }
+
+  /** Runs `performAction` and waits until the map has come to a stop again. */
+  async function waitForMove(performAction) {
+    const previousView = await getView();
+    await performAction();
+    await expect.poll(getView, { intervals: [100] }).not.toEqual(previousView);
+  }
+
+  function getResult(title) {
+    return results
+      .getByRole('button')
+      .filter({ has: page.getByText(title, { exact: true }) })
+      .first();
+  }
+
   return {
     searchField,
     results,
@@ -10,18 +32,21 @@ export function createMapDriver(page) {
     card: page.getByTestId('pin-card'),
     strip: page.getByTestId('pin-strip'),
     getMarker: (name) => map.getByRole('button', { name, exact: true }),
+    getResult,
+    getView,
+    waitForMove,
 
     /** Types `text` and opens the first result whose title is `title`. */
     async openSearchResult(text, title = text) {
       await searchField.fill(text);
-      await results
-        .getByRole('button')
-        .filter({ has: page.getByText(title, { exact: true }) })
-        .first()
-        .tap();
+      await getResult(title).tap();
     },
 
-    /** Resolves to the `{ bounds, zoom }` at which the map last stopped, or to null. */
-    getView: () => page.evaluate(() => window.setwardDev.store.getState().mapView.lastView),
+    /** Sets the simulated phone's position, which the locate button then shows. */
+    setPosition: (position) =>
+      page.evaluate(
+        (point) => window.setwardDev.fakeDevice.updateState({ position: point }),
+        position,
+      ),
   };
 }

@@ -5,10 +5,9 @@ import { Marker } from 'react-native-maps';
 // While tracksViewChanges is true, the map rasterizes the marker's view on every frame.
 const TRACKING_DURATION_MS = 400;
 const IMAGE_TRACKING_DURATION_MS = 2500;
-const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
-export default function NativeMapMarker({ marker, coordinate }) {
-  const { size, zIndex, label, hasImage, content, onPress } = marker;
+export default function NativeMapMarker({ marker, onPress }) {
+  const { lat, lng, width, height, anchorY, zIndex, label, hasImage, content } = marker;
   const markerRef = useRef(null);
   const [isTracking, setIsTracking] = useState(true);
 
@@ -27,16 +26,16 @@ export default function NativeMapMarker({ marker, coordinate }) {
   return (
     <Marker
       ref={markerRef}
-      coordinate={coordinate}
-      anchor={CENTER_ANCHOR}
+      coordinate={{ latitude: lat, longitude: lng }}
+      anchor={{ x: 0.5, y: anchorY / height }}
       zIndex={zIndex}
       tracksViewChanges={isTracking}
       accessible={Boolean(label)}
       accessibilityRole={onPress ? 'button' : 'image'}
       accessibilityLabel={label}
-      onPress={() => onPress?.()}
+      onPress={onPress}
     >
-      <View collapsable={false} style={{ width: size, height: size }}>
+      <View collapsable={false} style={{ width, height }}>
         {content}
       </View>
     </Marker>

@@ -11,6 +11,7 @@ import {
   NO_PADDING,
   ROUTE_LINE_WIDTH,
 } from '../ui/map/mapTheme';
+import MarkerList from '../ui/map/MarkerList';
 import { useLayoutSize } from '../ui/map/useLayoutSize';
 import { GOOGLE_MAP_STYLE } from './googleMapStyle';
 import NativeMapMarker from './NativeMapMarker';
@@ -52,14 +53,15 @@ export default function NativeMapView({
   const mapRef = useRef(null);
   const [size, handleLayout] = useLayoutSize();
   const [isMapLoaded, setIsMapLoaded] = useState(false);
-  const [cameraRequest, setCameraRequest] = useState(null);
+  // The map applies `initialCamera` before `padding`, which shifts the center, so it is repeated.
+  const [cameraRequest, setCameraRequest] = useState({ camera: initialCamera });
   // Android throws on a camera or padding update before the map has loaded and has a size.
   const isReady = isMapLoaded && size !== null;
 
   useImperativeHandle(ref, () => ({ moveCamera: (camera) => setCameraRequest({ camera }) }), []);
 
   useEffect(() => {
-    if (isReady && cameraRequest) {
+    if (isReady) {
       mapRef.current.animateCamera(toNativeCamera(cameraRequest.camera), {
         duration: CAMERA_ANIMATION_MS,
       });
@@ -122,9 +124,7 @@ export default function NativeMapView({
           strokeWidth={ROUTE_LINE_WIDTH}
         />
       )}
-      {markers.map((marker) => (
-        <NativeMapMarker key={marker.key} marker={marker} coordinate={toCoordinate(marker)} />
-      ))}
+      <MarkerList markers={markers} MarkerView={NativeMapMarker} />
     </MapView>
   );
 }

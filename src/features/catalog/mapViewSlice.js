@@ -5,7 +5,7 @@ export const mapViewSlice = createSlice({
   initialState: { lastView: null },
   reducers: { mapViewChanged: (state, { payload: lastView }) => ({ lastView }) },
   selectors: {
-    /** The `{ bounds, zoom }` that the Map tab last showed, or null. */
+    /** The `{ bounds, zoom, viewedAt }` that the Map tab last showed, or null. */
     selectLastMapView: (state) => state.lastView,
   },
 });

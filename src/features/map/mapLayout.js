@@ -1,7 +1,7 @@
 import { colors } from '../../ui/theme';
 
 export const STRIP_HEIGHT = 96;
-const HEADER_HEIGHT = 112;
+export const HEADER_HEIGHT = 112;
 const PIN_CARD_HEIGHT = 196;
 const MIN_PADDED_HEIGHT = 120;
 

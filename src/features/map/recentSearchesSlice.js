@@ -6,7 +6,7 @@ import uniqBy from 'lodash/uniqBy';
 const MAX_RECENT_SEARCH_COUNT = 5;
 const SUMMARIZERS = {
   locations: toLocationSummary,
-  shows: toShowSummary,
+  shows: (show) => ({ ...toShowSummary(show), location_count: show.location_count }),
   areas: (area) => pick(area, ['id', 'name', 'country_code', 'location_count', 'bounds']),
 };
 

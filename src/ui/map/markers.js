@@ -1,15 +1,26 @@
-// Each function returns an element of the `markers` prop of `services.MapView`.
+// Each function returns an element of the `markers` prop of `services.MapView`. A marker is centered
+// horizontally on its coordinate, which is `anchorY` pixels below its top.
 import { colors, mediaTypeColors, mediaTypeIcons, sizes } from '../theme';
 import MarkerDisc from './MarkerDisc';
 
 const Z_INDEXES = { position: 1, pin: 2, cluster: 3, stop: 4, selectedPin: 5 };
-const CLUSTER_BASE_DIAMETER = 32;
-const CLUSTER_DIAMETER_PER_DIGIT = 4;
+const CLUSTER_BASE_DIAMETER = 30;
+const CLUSTER_DIAMETER_PER_CHARACTER = 4;
 const CLUSTER_HALO_WIDTH = 5;
+export const CAPTION_WIDTH = 96;
+const CAPTION_HEIGHT = 26;
 
 function createMarker(type, key, { lat, lng }, size, discProps) {
-  const content = <MarkerDisc {...discProps} />;
-  return { key: `${type}/${key}`, lat, lng, size, zIndex: Z_INDEXES[type], content };
+  return {
+    key: `${type}/${key}`,
+    lat,
+    lng,
+    width: discProps.caption ? CAPTION_WIDTH : size,
+    height: discProps.caption ? size + CAPTION_HEIGHT : size,
+    anchorY: size / 2,
+    zIndex: Z_INDEXES[type],
+    content: <MarkerDisc size={size} {...discProps} />,
+  };
 }
 
 function getMediaType({ media_types: mediaTypes = [] }, preferredTypes = []) {
@@ -17,13 +28,15 @@ function getMediaType({ media_types: mediaTypes = [] }, preferredTypes = []) {
 }
 
 /** A location with several media types takes the color of one of `preferredTypes`. */
-export function createPinMarker(pin, { isFavorite, preferredTypes, diameter = 32 } = {}) {
+export function createPinMarker(pin, { isFavorite, preferredTypes, caption, diameter = 32 } = {}) {
   const mediaType = getMediaType(pin, preferredTypes);
   const icon = isFavorite ? 'heart' : mediaTypeIcons[mediaType];
-  return createMarker('pin', `${pin.id}/${mediaType}/${icon}`, pin, sizes.touchTarget, {
+  const key = [pin.id, mediaType, icon, caption].join('/');
+  return createMarker('pin', key, pin, sizes.touchTarget, {
     diameter,
     color: mediaTypeColors[mediaType],
     icon,
+    caption,
   });
 }
 
@@ -40,8 +53,7 @@ export function createSelectedPinMarker(pin, picture, { preferredTypes } = {}) {
 }
 
 export function createClusterMarker(cluster, countText) {
-  const diameter =
-    CLUSTER_BASE_DIAMETER + CLUSTER_DIAMETER_PER_DIGIT * String(cluster.count).length;
+  const diameter = CLUSTER_BASE_DIAMETER + CLUSTER_DIAMETER_PER_CHARACTER * countText.length;
   const size = diameter + 2 * CLUSTER_HALO_WIDTH;
   return createMarker('cluster', `${cluster.id}/${countText}`, cluster, size, {
     diameter,

@@ -9,21 +9,21 @@ const SEARCH_DEBOUNCE_MS = 200;
 /**
  * Searches 'locations', 'shows' or 'areas'. Records on the device answer at once and offline; the
  * server's reply replaces them.
- *
- * @param planQueries `(text) => queries`, for a caller that plans several collections together
  */
-export function useCatalogSearch(collection, text, { limit = 20, planQueries } = {}) {
+export function useCatalogSearch(collection, text, { limit = 20 } = {}) {
   const isOnline = useIsOnline();
   const deferredText = useDeferredValue(text);
   const requestedText = useDebouncedValue(text, SEARCH_DEBOUNCE_MS);
-  const queries = planQueries
-    ? planQueries(requestedText).filter((query) => query.collection === collection)
-    : planCollectionQueries(collection, requestedText, { limit });
-  const { data: storedRecords } = useGetStoredRecordsQuery({ collection, isOnline });
+  const queries = planCollectionQueries(collection, requestedText, { limit });
   const { data, currentData, error, isFetching, refetch } = useSearchCollectionQuery(
     { collection, queries },
     { refetchOnMountOrArgChange: false },
   );
+  const storedQuery = useGetStoredRecordsQuery({
+    collection,
+    isServerAvailable: isOnline && !error,
+  });
+  const storedRecords = storedQuery.data;
   const isAnswered = currentData !== undefined && requestedText === deferredText;
   const records = useMemo(
     () =>
@@ -32,6 +32,7 @@ export function useCatalogSearch(collection, text, { limit = 20, planQueries } =
       }),
     [data, deferredText, isAnswered, limit, storedRecords],
   );
-  const isSearching = isFetching || requestedText !== text;
+  const isSearching =
+    isFetching || storedQuery.isFetching || requestedText !== text || deferredText !== text;
   return { records, isSearching, error: isSearching ? undefined : error, refetch };
 }

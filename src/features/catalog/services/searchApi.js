@@ -44,12 +44,12 @@ export const { useSearchCollectionQuery, useGetStoredRecordsQuery } = api.inject
         }),
     }),
 
-    // Recent search results; offline, also every page and map tile that the device has cached.
+    // Recent search results; without the server, also every page and map tile that the device has cached.
     getStoredRecords: build.query({
-      queryFn: ({ collection, isOnline }, { extra: { cache } }) =>
+      queryFn: ({ collection, isServerAvailable }, { extra: { cache } }) =>
         toQueryResult(async () => {
           const results = (await cache.getValue(getResultsCacheKey(collection))) ?? [];
-          if (isOnline) {
+          if (isServerAvailable) {
             return results;
           }
           const pages = await cache.getValuesByPrefix(`${collection}/`);

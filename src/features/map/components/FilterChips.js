@@ -10,7 +10,8 @@ import { filtersCleared, mediaTypeToggled, scopeChanged, selectMapState } from '
 export default function FilterChips({ show }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { mediaTypes, scope } = useSelector(selectMapState);
+  const mediaTypes = useSelector((state) => selectMapState(state).mediaTypes);
+  const scope = useSelector((state) => selectMapState(state).scope);
 
   if (scope?.type === 'show') {
     const title = show?.title ?? t('map.unknownShow');

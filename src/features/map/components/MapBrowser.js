@@ -3,15 +3,13 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useServices } from '../../../core/services';
-import SyncStatus from '../../../ui/SyncStatus';
 import { useBackHandler } from '../../../ui/useBackHandler';
 import { useMapActions } from '../hooks/useMapActions';
 import { useMapCamera } from '../hooks/useMapCamera';
 import { useMapContent } from '../hooks/useMapContent';
 import { useMapMarkers } from '../hooks/useMapMarkers';
 import { useMapRequests } from '../hooks/useMapRequests';
-import { filtersCleared, overlayClosed, selectionCleared, selectMapState } from '../mapSlice';
-import FilterChips from './FilterChips';
+import { filtersCleared, overlayClosed, selectMapState } from '../mapSlice';
 import MapFooter from './MapFooter';
 import MapSearch from './MapSearch';
 import PinCard from './PinCard';
@@ -27,14 +25,14 @@ export default function MapBrowser({ layout }) {
   const mapCamera = useMapCamera(layout.paddedSize);
   const content = useMapContent(mapCamera.camera, layout);
   const actions = useMapActions(mapCamera, content);
-  const markers = useMapMarkers(content, actions);
-  const clearSelection = () => dispatch(selectionCleared());
+  const markers = useMapMarkers(content, actions, mapCamera.camera.zoom);
+  const { clearSelection } = actions;
   const isCovered = isSearchOpen || list !== null;
 
   useMapRequests(actions, content);
   // The search and the list handle Back themselves.
   useBackHandler(isFocused && !isCovered && Boolean(selectedPin ?? scope), () =>
-    dispatch(selectedPin ? selectionCleared() : filtersCleared()),
+    selectedPin ? clearSelection() : dispatch(filtersCleared()),
   );
 
   function handleCameraChange(camera) {
@@ -66,10 +64,7 @@ export default function MapBrowser({ layout }) {
           <PinCard pin={selectedPin} onHeightChange={setCardHeight} onClose={clearSelection} />
         )}
       </View>
-      <MapSearch onSelect={actions.openSearchResult}>
-        <FilterChips show={content.show} />
-        <SyncStatus />
-      </MapSearch>
+      <MapSearch show={content.show} onSelect={actions.openSearchResult} />
       {list && isFocused && (
         <PinListSheet
           stackedPins={list.pins}

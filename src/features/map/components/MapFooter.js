@@ -16,7 +16,7 @@ const SPINNER_DELAY_MS = 400;
 export default function MapFooter({ content, actions, width, cardHeight }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { selectedPin, isCardOpen } = useSelector(selectMapState);
+  const { isCardOpen } = useSelector(selectMapState);
   const { pinsInView, countInView, scopePins, isLoading } = content;
   const isSlow = useDebouncedValue(isLoading, SPINNER_DELAY_MS) && isLoading;
   const listCount = scopePins?.length ?? countInView;
@@ -26,6 +26,7 @@ export default function MapFooter({ content, actions, width, cardHeight }) {
         {isSlow && <ActivityIndicator aria-label={t('common.loading')} color={colors.muted} />}
         {listCount > 0 && (
           <Chip
+            testID="open-pin-list"
             icon="list"
             label={t('map.list.open', { total: listCount })}
             onPress={() => dispatch(listOpened())}
@@ -37,7 +38,6 @@ export default function MapFooter({ content, actions, width, cardHeight }) {
       {!isCardOpen && pinsInView.length > 0 && (
         <PinStrip
           pins={pinsInView}
-          selectedPinId={selectedPin?.id}
           width={width}
           onHighlight={actions.highlightPin}
           onOpen={actions.openPin}

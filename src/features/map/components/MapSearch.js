@@ -1,26 +1,32 @@
-import { useRef, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
+import { memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
-import { useIsFocused } from '@react-navigation/native';
 import IconButton from '../../../ui/IconButton';
 import SearchField from '../../../ui/SearchField';
+import SyncStatus from '../../../ui/SyncStatus';
 import { colors, spacing } from '../../../ui/theme';
 import { useBackHandler } from '../../../ui/useBackHandler';
-import { floatingStyle } from '../mapLayout';
+import { floatingStyle, HEADER_HEIGHT } from '../mapLayout';
 import { overlayClosed, searchOpened, selectMapState } from '../mapSlice';
+import FilterChips from './FilterChips';
 import SearchResults from './SearchResults';
 
-/** The search field, above `children` or, while the search is open, above its results. */
-export default function MapSearch({ onSelect, children }) {
+// Fades the map's labels behind the status bar and the chips.
+const HEADER_GRADIENT = [colors.background, colors.scrim, colors.transparentBackground];
+
+/** The search field, above the filter chips or, while the search is open, above its results. */
+function MapSearch({ show, onSelect }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { top } = useSafeAreaInsets();
-  const { isSearchOpen } = useSelector(selectMapState);
+  const isSearchOpen = useSelector((state) => selectMapState(state).isSearchOpen);
   const inputRef = useRef(null);
-  const resultsRef = useRef(null);
-  const [text, setText] = useState('');
+  const [{ text, isSubmitted }, setQuery] = useState({ text: '', isSubmitted: false });
+  const setText = (nextText) => setQuery({ text: nextText, isSubmitted: false });
 
   function closeSearch() {
     inputRef.current.blur();
@@ -44,6 +50,10 @@ export default function MapSearch({ onSelect, children }) {
         { paddingTop: top },
       ]}
     >
+      <LinearGradient
+        colors={HEADER_GRADIENT}
+        style={[styles.gradient, { height: top + HEADER_HEIGHT + spacing.xl }]}
+      />
       <SearchField
         ref={inputRef}
         label={t('map.search.label')}
@@ -55,19 +65,25 @@ export default function MapSearch({ onSelect, children }) {
         }
         onChangeText={setText}
         onFocus={() => dispatch(searchOpened())}
-        onSubmitEditing={() => resultsRef.current?.selectBestResult()}
+        onSubmitEditing={() => setQuery({ text, isSubmitted: true })}
         style={styles.field}
       />
       {isSearchOpen ? (
-        <SearchResults ref={resultsRef} text={text.trim()} onSelect={selectResult} />
+        <SearchResults text={text.trim()} isSubmitted={isSubmitted} onSelect={selectResult} />
       ) : (
-        children
+        <>
+          <FilterChips show={show} />
+          <SyncStatus style={floatingStyle} />
+        </>
       )}
     </KeyboardAvoidingView>
   );
 }
 
+export default memo(MapSearch);
+
 const styles = StyleSheet.create({
+  gradient: { position: 'absolute', top: 0, right: 0, left: 0, pointerEvents: 'none' },
   open: { backgroundColor: colors.background },
   closed: { pointerEvents: 'box-none' },
   field: {

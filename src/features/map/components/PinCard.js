@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetView, useBottomSheet } from '@gorhom/bottom-sheet';
-import { useRef } from 'react';
+import { memo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
@@ -76,7 +76,7 @@ function PinSummary({ pin }) {
   );
 }
 
-export default function PinCard({ pin, onHeightChange, onClose }) {
+function PinCard({ pin, onHeightChange, onClose }) {
   const { t } = useTranslation();
   return (
     <BottomSheet
@@ -111,6 +111,8 @@ export default function PinCard({ pin, onHeightChange, onClose }) {
     </BottomSheet>
   );
 }
+
+export default memo(PinCard);
 
 const styles = StyleSheet.create({
   card: {

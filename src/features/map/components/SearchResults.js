@@ -1,4 +1,4 @@
-import { useImperativeHandle } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -6,34 +6,28 @@ import { useIsOnline } from '../../../sync/hooks';
 import EmptyState from '../../../ui/EmptyState';
 import ErrorNotice from '../../../ui/ErrorNotice';
 import Notice from '../../../ui/Notice';
-import Section from '../../../ui/Section';
 import Skeleton from '../../../ui/Skeleton';
 import { spacing } from '../../../ui/theme';
-import CatalogRow from '../../catalog/components/CatalogRow';
 import { useSearchGroups } from '../hooks/useSearchGroups';
 import { recentSearchesCleared, selectRecentSearches } from '../recentSearchesSlice';
+import SearchGroup from './SearchGroup';
 
-/** `ref` receives `{ selectBestResult() }`, which does nothing until the search has finished. */
-export default function SearchResults({ ref, text, onSelect }) {
+/** `isSubmitted` selects the best result as soon as the search has finished. */
+export default function SearchResults({ text, isSubmitted, onSelect }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const isOnline = useIsOnline();
   const recentResults = useSelector(selectRecentSearches);
   const { groups, isSearching, error, refetch } = useSearchGroups(text);
   const isBlank = text === '';
+  const shouldSelectBest = isSubmitted && !isBlank && !isSearching && groups.length > 0;
+  const selectBestResult = useEffectEvent(() => onSelect(groups[0].results[0]));
 
-  useImperativeHandle(ref, () => ({
-    selectBestResult() {
-      if (!isBlank && !isSearching && groups.length > 0) {
-        onSelect({ collection: groups[0].collection, record: groups[0].records[0] });
-      }
-    },
-  }));
-
-  function renderResult(result) {
-    const key = `${result.collection}/${result.record.id}`;
-    return <CatalogRow key={key} {...result} onPress={() => onSelect(result)} />;
-  }
+  useEffect(() => {
+    if (shouldSelectBest) {
+      selectBestResult();
+    }
+  }, [shouldSelectBest]);
 
   return (
     <ScrollView
@@ -47,23 +41,24 @@ export default function SearchResults({ ref, text, onSelect }) {
         <Notice tone="offline" message={t('map.search.offline')} />
       )}
       {isBlank && recentResults.length > 0 && (
-        <Section
+        <SearchGroup
           title={t('map.search.recent')}
+          results={recentResults}
           actionLabel={t('map.search.clearRecent')}
           onAction={() => dispatch(recentSearchesCleared())}
-        >
-          {recentResults.map(renderResult)}
-        </Section>
+          onSelect={onSelect}
+        />
       )}
-      {groups.map(({ collection, records }) => (
-        <Section
+      {groups.map(({ collection, results }, index) => (
+        <SearchGroup
           key={collection}
           title={
             isBlank ? t(`map.search.popular.${collection}`) : t(`map.search.group.${collection}`)
           }
-        >
-          {records.map((record) => renderResult({ collection, record }))}
-        </Section>
+          results={results}
+          isCollapsible={index < groups.length - 1}
+          onSelect={onSelect}
+        />
       ))}
       {groups.length === 0 && isSearching && <Skeleton />}
       {groups.length === 0 && !isSearching && !error && !isBlank && (

@@ -5,6 +5,7 @@ import { selectionAsync } from 'expo-haptics';
 import maxBy from 'lodash/maxBy';
 import { useDispatch, useSelector } from 'react-redux';
 import { showErrorToast } from '../../../ui/toast';
+import { useStableCallback } from '../../../ui/useStableCallback';
 import {
   filtersCleared,
   listOpened,
@@ -22,7 +23,10 @@ import { POSITION_ZOOM, WORLD_CAMERA } from './useMapCamera';
 const LOCATION_ZOOM = 14.5;
 const NEAREST_PIN_ZOOM = 12;
 
-/** Returns the operations that change both the map's state and its camera. */
+/**
+ * Returns the operations that change both the map's state and its camera.
+ * Memoized views take the stable ones.
+ */
 export function useMapActions({ camera, moveCamera, fitBounds }, { clusters, scopePins }) {
   const dispatch = useDispatch();
   const { mediaTypes, scope } = useSelector(selectMapState);
@@ -65,7 +69,6 @@ export function useMapActions({ camera, moveCamera, fitBounds }, { clusters, sco
 
   function openArea({ bounds }) {
     dispatch(scope ? scopeChanged(null) : selectionCleared());
-    dispatch(overlayClosed());
     fitBounds(bounds, { maxZoom: LOCATION_ZOOM });
   }
 
@@ -97,13 +100,14 @@ export function useMapActions({ camera, moveCamera, fitBounds }, { clusters, sco
   }
 
   return {
-    highlightPin,
-    openPin,
-    openCluster,
+    highlightPin: useStableCallback(highlightPin),
+    openPin: useStableCallback(openPin),
+    openCluster: useStableCallback(openCluster),
+    openSearchResult: useStableCallback(openSearchResult),
+    clearSelection: useStableCallback(() => dispatch(selectionCleared())),
     openLargestCluster,
     openLocation,
     openShow,
-    openSearchResult,
     fitScope,
     showNearestPin,
     showPosition,

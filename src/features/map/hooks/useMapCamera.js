@@ -1,27 +1,35 @@
 import { fitCamera, getCameraBounds, getProjectedCenter } from '@setward/domain/camera';
+import { wrapLongitude } from '@setward/domain/geo';
+import { HOUR_MS } from '@setward/domain/time';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { selectPosition } from '../../../core/positionSlice';
+import { CAPTION_WIDTH } from '../../../ui/map/markers';
 import { mapViewChanged, selectLastMapView } from '../../catalog/mapViewSlice';
 
-export const WORLD_CAMERA = { center: { lat: 30, lng: -45 }, zoom: 1.6 };
+const MINUTES_PER_DEGREE = 4;
+// A phone shows half of the world, so the time zone selects the half that the user is in.
+export const WORLD_CAMERA = {
+  center: { lat: 30, lng: wrapLongitude(-new Date().getTimezoneOffset() / MINUTES_PER_DEGREE) },
+  zoom: 1.7,
+};
 export const POSITION_ZOOM = 13;
+const RECENT_VIEW_MAX_AGE_MS = 12 * HOUR_MS;
 // A position that arrives later than this would take the map away from what the user is viewing.
 const FIRST_POSITION_TIMEOUT_MS = 5000;
 
-function selectInitialCamera(state) {
-  const position = selectPosition(state);
-  const lastView = selectLastMapView(state);
-  if (position) {
-    return { center: position, zoom: POSITION_ZOOM };
-  }
-  return lastView
-    ? { center: getProjectedCenter(lastView.bounds), zoom: lastView.zoom }
-    : WORLD_CAMERA;
+function getInitialView(lastView) {
+  return {
+    initialCamera: lastView
+      ? { center: getProjectedCenter(lastView.bounds), zoom: lastView.zoom }
+      : WORLD_CAMERA,
+    isRecent: Date.now() - lastView?.viewedAt < RECENT_VIEW_MAX_AGE_MS,
+  };
 }
 
 /**
- * Opens on the user's position, else the last viewed area, else the world.
+ * Opens on the last viewed area, or else the world. Unless that view is recent, it then moves to the
+ * user's position when the permission is granted.
  *
  * @param paddedSize the size of the map between its overlays
  */
@@ -29,9 +37,11 @@ export function useMapCamera(paddedSize) {
   const dispatch = useDispatch();
   const store = useStore();
   const mapRef = useRef(null);
-  const isAwaitingPositionRef = useRef(true);
   const hasPosition = useSelector((state) => selectPosition(state) !== null);
-  const [initialCamera] = useState(() => selectInitialCamera(store.getState()));
+  const [{ initialCamera, isRecent }] = useState(() =>
+    getInitialView(selectLastMapView(store.getState())),
+  );
+  const isAwaitingPositionRef = useRef(!isRecent);
   const [camera, setCamera] = useState(initialCamera);
 
   function moveCamera(nextCamera) {
@@ -39,7 +49,9 @@ export function useMapCamera(paddedSize) {
     mapRef.current.moveCamera(nextCamera);
   }
 
-  const showFirstPosition = useEffectEvent(() => moveCamera(selectInitialCamera(store.getState())));
+  const showFirstPosition = useEffectEvent(() =>
+    moveCamera({ center: selectPosition(store.getState()), zoom: POSITION_ZOOM }),
+  );
 
   useEffect(() => {
     if (hasPosition && isAwaitingPositionRef.current) {
@@ -59,15 +71,17 @@ export function useMapCamera(paddedSize) {
     moveCamera,
 
     fitBounds(bounds, { minZoom = 0, maxZoom } = {}) {
-      const { center, zoom } = fitCamera(bounds, paddedSize, { maxZoom });
+      const { center, zoom } = fitCamera(bounds, paddedSize, {
+        marginPixels: CAPTION_WIDTH / 2,
+        maxZoom,
+      });
       moveCamera({ center, zoom: Math.max(zoom, minZoom) });
     },
 
     recordCamera(nextCamera) {
       setCamera(nextCamera);
-      dispatch(
-        mapViewChanged({ bounds: getCameraBounds(nextCamera, paddedSize), zoom: nextCamera.zoom }),
-      );
+      const bounds = getCameraBounds(nextCamera, paddedSize);
+      dispatch(mapViewChanged({ bounds, zoom: nextCamera.zoom, viewedAt: Date.now() }));
     },
   };
 }

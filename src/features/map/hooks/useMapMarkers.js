@@ -13,42 +13,68 @@ import {
 import LocationPicture from '../../catalog/components/LocationPicture';
 import { selectFavoriteIds } from '../../favorites/favoriteSelectors';
 import { selectMapState } from '../mapSlice';
+import { addCaptions } from '../services/addCaptions';
 
 /** Converts the map's clusters, and the user's position, to the `markers` of `services.MapView`. */
-export function useMapMarkers({ clusters, show }, { openPin, openCluster }) {
+export function useMapMarkers({ clusters, show }, { openPin, openCluster }, zoom) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const { mediaTypes, selectedPin } = useSelector(selectMapState);
   const position = useSelector(selectPosition);
   const favoriteIds = useSelector(selectFavoriteIds);
   const favoriteIdSet = useMemo(() => new Set(favoriteIds), [favoriteIds]);
-  const preferredTypes = show ? [show.media_type] : mediaTypes;
 
-  function toPinMarker(pin) {
-    const marker =
-      pin.id === selectedPin?.id
-        ? createSelectedPinMarker(
-            pin,
-            <LocationPicture location={pin} style={StyleSheet.absoluteFill} />,
-            { preferredTypes },
-          )
-        : createPinMarker(pin, { preferredTypes, isFavorite: favoriteIdSet.has(pin.id) });
-    const label = favoriteIdSet.has(pin.id) ? t('map.favoritePin', { name: pin.name }) : pin.name;
-    return { ...marker, label, onPress: () => openPin(pin) };
-  }
+  const locationMarkers = useMemo(() => {
+    const preferredTypes = show ? [show.media_type] : mediaTypes;
 
-  function toClusterMarker(cluster) {
-    return {
-      ...createClusterMarker(cluster, formatNumber(cluster.count)),
-      label: t('catalog.locationCount', { count: cluster.count }),
-      onPress: () => openCluster(cluster),
-    };
-  }
+    function createPinEntry(pin) {
+      const isFavorite = favoriteIdSet.has(pin.id);
+      const options = { preferredTypes, isFavorite };
+      const buttonFields = {
+        label: isFavorite ? t('map.favoritePin', { name: pin.name }) : pin.name,
+        onPress: () => openPin(pin),
+      };
+      if (pin.id === selectedPin?.id) {
+        const picture = <LocationPicture location={pin} style={StyleSheet.absoluteFill} />;
+        return { marker: { ...createSelectedPinMarker(pin, picture, options), ...buttonFields } };
+      }
+      return {
+        marker: { ...createPinMarker(pin, options), ...buttonFields },
+        captionedMarker: {
+          ...createPinMarker(pin, { ...options, caption: pin.name }),
+          ...buttonFields,
+        },
+        priority: isFavorite ? Infinity : pin.popularity,
+      };
+    }
 
-  return [
-    ...clusters.map((cluster) =>
-      cluster.type === 'pin' ? toPinMarker(cluster.pin) : toClusterMarker(cluster),
-    ),
-    ...(position ? [{ ...createPositionMarker(position), label: t('map.yourPosition') }] : []),
-  ];
+    function createClusterEntry(cluster) {
+      const marker = {
+        ...createClusterMarker(cluster, formatNumber(cluster.count)),
+        label: t('catalog.locationCount', { count: cluster.count }),
+        onPress: () => openCluster(cluster),
+      };
+      return { marker };
+    }
+
+    const entries = clusters.map((cluster) =>
+      cluster.type === 'pin' ? createPinEntry(cluster.pin) : createClusterEntry(cluster),
+    );
+    return addCaptions(entries, zoom);
+  }, [
+    clusters,
+    favoriteIdSet,
+    formatNumber,
+    mediaTypes,
+    openCluster,
+    openPin,
+    selectedPin,
+    show,
+    t,
+    zoom,
+  ]);
+
+  return position
+    ? [...locationMarkers, { ...createPositionMarker(position), label: t('map.yourPosition') }]
+    : locationMarkers;
 }

@@ -1,8 +1,9 @@
 import { useEffect, useMemo } from 'react';
 import { useSelector } from 'react-redux';
+import { selectIsOnline } from '../../../sync/connectivitySlice';
 import { usePagedRecords } from '../../../sync/hooks';
 import { getShowLinksSpec } from '../../catalog/catalogSpecs';
-import { selectFavoriteLocations } from '../../favorites/favoriteSelectors';
+import { selectFavoriteCount, selectFavoriteLocations } from '../../favorites/favoriteSelectors';
 
 const LINK_PAGE_SIZE = 300;
 
@@ -28,12 +29,19 @@ function useShowLinks(showId) {
   return showId ? { links: data ?? fallbackQuery.data, isLoading, error, refetch } : {};
 }
 
+// On a new device, the summaries of the favorites arrive one at a time.
+function selectIsDownloadingFavorites(state) {
+  return (
+    selectIsOnline(state) && selectFavoriteLocations(state).length < selectFavoriteCount(state)
+  );
+}
+
 /** Loads every location of the map's `scope`. */
 export function useScopePins(scope) {
-  const favorites = useSelector(
-    (state) => scope?.type === 'favorites' && selectFavoriteLocations(state),
-  );
-  const { links, isLoading = false, error, refetch } = useShowLinks(scope?.showId);
+  const isFavorites = scope?.type === 'favorites';
+  const favorites = useSelector((state) => isFavorites && selectFavoriteLocations(state));
+  const isDownloading = useSelector((state) => isFavorites && selectIsDownloadingFavorites(state));
+  const { links, isLoading = isDownloading, error, refetch } = useShowLinks(scope?.showId);
   const pins = useMemo(
     () =>
       favorites

@@ -1,16 +1,12 @@
-import { planSearchQueries, rankMatches } from '@setward/domain/search';
+import { rankMatches, SEARCH_READ_LIMITS } from '@setward/domain/search';
 import sortBy from 'lodash/sortBy';
 import { useCatalogSearch } from '../../catalog/hooks/useCatalogSearch';
 
-const RESULT_LIMITS = { areas: 3, shows: 6, locations: 14 };
 const SUGGESTION_LIMIT = 4;
 
 function useGroup(collection, text) {
-  const limit = text === '' ? SUGGESTION_LIMIT : RESULT_LIMITS[collection];
-  return {
-    collection,
-    ...useCatalogSearch(collection, text, { limit, planQueries: planSearchQueries }),
-  };
+  const limit = text === '' ? SUGGESTION_LIMIT : SEARCH_READ_LIMITS[collection];
+  return { collection, ...useCatalogSearch(collection, text, { limit }) };
 }
 
 /** Searches the three collections. The group with the best match comes first; '' gives suggestions. */
@@ -26,7 +22,12 @@ export function useSearchGroups(text) {
         );
   const failedGroups = allGroups.filter(({ error }) => error);
   return {
-    groups: sortBy(groups, ({ records }) => bestRecords.indexOf(records[0])),
+    groups: sortBy(groups, ({ records }) => bestRecords.indexOf(records[0])).map(
+      ({ collection, records }) => ({
+        collection,
+        results: records.map((record) => ({ collection, record })),
+      }),
+    ),
     isSearching: allGroups.some(({ isSearching }) => isSearching),
     error: failedGroups[0]?.error,
     refetch: () => failedGroups.forEach(({ refetch }) => refetch()),

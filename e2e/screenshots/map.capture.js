@@ -1,0 +1,105 @@
+import { getLocationId } from '@setward/domain/catalogIds';
+import { saveItems } from '../../dev/seed/saveItems.js';
+import { connectToStack } from '../../dev/stack/connectToStack.js';
+import { createMapDriver } from '../support/createMapDriver.js';
+import { test as base, expect } from './fixtures.js';
+
+// Tower Bridge, St Paul's Cathedral, Big Ben and King's Cross Station.
+const FAVORITE_IDS = ['Q83125', 'Q173882', 'Q41225', 'Q219867'].map(getLocationId);
+const MIDLANDS_POSITION = { lat: 52.41, lng: -1.51 };
+// The dev server builds the basemap's source files on its first request.
+const BASEMAP_TIMEOUT_MS = 120_000;
+
+const test = base.extend({
+  map: ({ page }, provide) => provide(createMapDriver(page)),
+
+  captureMap: ({ page, captureScreen }, provide) =>
+    provide(async (name) => {
+      await expect(page.locator('.leaflet-tile:not(.leaflet-tile-loaded)')).toHaveCount(0, {
+        timeout: BASEMAP_TIMEOUT_MS,
+      });
+      await expect(page.locator('.leaflet-tile:not([style*="opacity: 1"])')).toHaveCount(0);
+      await captureScreen(name);
+    }),
+
+  locateUser: ({ page, t, map }, provide) =>
+    provide(() => map.waitForMove(() => page.getByRole('button', { name: t('map.locate') }).tap())),
+});
+
+test('browsing', async ({ page, t, map, captureMap, locateUser }) => {
+  await page.goto('/map');
+  await expect(map.strip).toBeVisible();
+  await captureMap('map-world');
+
+  await locateUser();
+  await captureMap('map-city');
+
+  await page.getByTestId('open-pin-list').tap();
+  await expect(page.getByRole('dialog').getByText('Tower Bridge')).toBeAttached();
+  await captureMap('map-list');
+
+  await map.waitForMove(() => page.getByRole('dialog').getByText('Tower Bridge').tap());
+  await captureMap('map-pin-card');
+
+  await page.getByRole('checkbox', { name: t('catalog.mediaTypeFilter.tv') }).tap();
+  await map.waitForMove(() => map.openSearchResult('london', 'London'));
+  await captureMap('map-series');
+
+  await map.setPosition(MIDLANDS_POSITION);
+  await locateUser();
+  await expect(page.getByText(t('map.empty'))).toBeVisible();
+  await captureMap('map-empty');
+});
+
+test('search', async ({ page, t, map, captureMap, captureScreen }) => {
+  await page.goto('/map');
+  await map.waitForMove(() => map.openSearchResult('thrones', 'Game of Thrones'));
+  await captureMap('map-show');
+
+  await map.searchField.tap();
+  await expect(page.getByText(t('map.search.popular.locations'))).toBeVisible();
+  await expect(map.getResult('London')).toBeVisible();
+  await captureScreen('search-suggestions');
+
+  await map.searchField.fill('par');
+  await expect(map.getResult('Notre-Dame de Paris')).toBeVisible();
+  await expect(map.getResult('Midnight in Paris')).toBeVisible();
+  await captureScreen('search-results');
+
+  await map.searchField.fill('zzzz');
+  await expect(page.getByText(t('catalog.noMatches'))).toBeVisible();
+  await captureScreen('search-empty');
+});
+
+test('favorites', async ({ app, page, t, map, captureMap }) => {
+  const { uid } = await app.openAsMember('/map');
+  await map.waitForMove(() => map.openSearchResult('paris', 'Paris'));
+  await page.getByRole('checkbox', { name: t('map.favorites') }).tap();
+  await expect(page.getByText(t('map.noFavorites'))).toBeVisible();
+  await captureMap('map-favorites-empty');
+
+  await map.waitForMove(() => saveItems(connectToStack(), uid, { locationIds: FAVORITE_IDS }));
+  await captureMap('map-favorites');
+});
+
+test('offline and error', async ({ app, page, t, map, captureMap, captureScreen, locateUser }) => {
+  await page.goto('/map');
+  await expect(map.strip).toBeVisible();
+  await locateUser();
+  await expect(page.locator('.leaflet-tile:not(.leaflet-tile-loaded)')).toHaveCount(0);
+  await app.setOffline(true);
+  await expect(page.getByText(t('common.offline'))).toBeVisible();
+  await captureMap('map-offline');
+
+  await map.searchField.fill('bridge');
+  await expect(map.getResult('Tower Bridge')).toBeVisible();
+  await captureScreen('search-offline');
+
+  await page.evaluate(() => {
+    window.setwardDev.services.backend.getRecords = () =>
+      Promise.reject(Object.assign(new Error('Simulated failure'), { code: 'unavailable' }));
+  });
+  await app.setOffline(false);
+  await expect(map.results.getByRole('button', { name: t('common.retry') })).toBeVisible();
+  await captureScreen('search-error');
+});
