@@ -3,17 +3,21 @@ import { idSchema } from '@setward/domain/schemas/common';
 import { localizeShow } from '@setward/domain/showDetails';
 import compact from 'lodash/compact.js';
 import upperFirst from 'lodash/upperFirst.js';
+import pTimeout from 'p-timeout';
 import { z } from 'zod';
 
 // A Hosting rewrite keeps the function's name in the path; the function's own URL removes it.
 const PATH_PATTERN = /^(?:\/openLink)?\/(?<route>[a-z-]+)(?:\/(?<id>[^/]+))?\/?$/;
+const READ_TIMEOUT_MS = 8000;
 
 const signInParameterSchema = z.string().min(1).max(320);
 const signInQuerySchema = z.object({ email: signInParameterSchema, code: signInParameterSchema });
 
 async function readRecord(db, collection, id) {
   return idSchema.safeParse(id).success
-    ? toRecord(await db.collection(collection).doc(id).get())
+    ? toRecord(
+        await pTimeout(db.collection(collection).doc(id).get(), { milliseconds: READ_TIMEOUT_MS }),
+      )
     : null;
 }
 
@@ -37,7 +41,8 @@ async function loadLocationPage({ db, locale, t }, { id }) {
     summary: titles ? t('filmedHere', { titles }) : t('tagline'),
     body: upperFirst(location.story),
     imageUrl: location.photos[0],
-    credit: location.photo_credits[0] && t('photoCredit', { credit: location.photo_credits[0] }),
+    imageCredit:
+      location.photo_credits[0] && t('photoCredit', { credit: location.photo_credits[0] }),
   };
 }
 
@@ -61,7 +66,7 @@ async function loadShowPage({ db, locale, t }, { id }) {
   };
 }
 
-function getSignInPage({ t }, { query }) {
+async function getSignInPage({ t }, { query }) {
   const { data: parameters } = signInQuerySchema.safeParse(query);
   return (
     parameters && {
@@ -73,6 +78,12 @@ function getSignInPage({ t }, { query }) {
   );
 }
 
+/** Only a read of a validated `id` can fail. The app may still have that record cached. */
+function getReadFailurePage({ t, logger }, appPath, error) {
+  logger.error(`Reading ${appPath} for its link page failed: ${error.message}`);
+  return { status: 503, appPath, title: t('readFailure.title'), summary: t('readFailure.summary') };
+}
+
 // The allow-list of app paths.
 const PAGE_LOADERS = new Map([
   ['locations', loadLocationPage],
@@ -80,12 +91,14 @@ const PAGE_LOADERS = new Map([
   ['sign-in', getSignInPage],
 ]);
 
-/** Returns the plain-text content of the page for a request. `appPath` never copies its path. */
+/** Returns the plain-text content of the page for a request. `appPath` has only validated parts. */
 export async function loadLinkPage(context, { path, query }) {
   const { route, id } = PATH_PATTERN.exec(path)?.groups ?? {};
-  const page = await PAGE_LOADERS.get(route)?.(context, { id, query });
+  const page = await PAGE_LOADERS.get(route)?.(context, { id, query }).catch((error) =>
+    getReadFailurePage(context, `${route}/${id}`, error),
+  );
   return page
-    ? { ...page, status: 200 }
+    ? { status: 200, ...page }
     : {
         status: 404,
         appPath: 'map',

@@ -21,6 +21,10 @@ export const translate = createTranslator({
       summary: 'Tap the button on your phone and Setward signs you in.',
       body: 'Reading this on another device? Type the code from the email into the app instead.',
     },
+    readFailure: {
+      title: 'Shared with you',
+      summary: 'We can’t show a preview right now, but the link still opens in the app.',
+    },
     notFound: {
       title: 'No longer available',
       summary:
@@ -48,6 +52,11 @@ export const translate = createTranslator({
       summary: 'Toca el botón en tu teléfono y Setward iniciará tu sesión.',
       body: '¿Lo estás leyendo en otro dispositivo? Escribe en la app el código del correo.',
     },
+    readFailure: {
+      title: 'Compartido contigo',
+      summary:
+        'Ahora no podemos mostrar la vista previa, pero el enlace se abre igualmente en la app.',
+    },
     notFound: {
       title: 'Ya no está disponible',
       summary: 'El enlace está incompleto o su página se ha retirado. Hay mucho más en el mapa.',
@@ -73,6 +82,11 @@ export const translate = createTranslator({
       title: 'Terminez votre connexion',
       summary: 'Touchez le bouton sur votre téléphone et Setward vous connecte.',
       body: 'Vous lisez ceci sur un autre appareil ? Saisissez dans l’application le code reçu par e-mail.',
+    },
+    readFailure: {
+      title: 'Partagé avec vous',
+      summary:
+        'L’aperçu est indisponible pour le moment, mais le lien s’ouvre quand même dans l’application.',
     },
     notFound: {
       title: 'N’est plus disponible',
@@ -101,6 +115,10 @@ export const translate = createTranslator({
       summary: 'Toque no botão no seu celular para entrar no Setward.',
       body: 'Está lendo em outro aparelho? Digite no app o código do e-mail.',
     },
+    readFailure: {
+      title: 'Compartilhado com você',
+      summary: 'Não é possível mostrar a prévia agora, mas o link ainda abre no app.',
+    },
     notFound: {
       title: 'Não está mais disponível',
       summary: 'O link está incompleto ou a página foi removida. Há muito mais no mapa.',
@@ -125,6 +143,10 @@ export const translate = createTranslator({
       summary: '在手机上点按按钮，即可登录 Setward。',
       body: '正在其他设备上查看？请在应用中输入邮件里的验证码。',
     },
+    readFailure: {
+      title: '与你分享',
+      summary: '暂时无法显示预览，但仍可在应用中打开此链接。',
+    },
     notFound: {
       title: '已不可用',
       summary: '链接不完整，或页面已被移除。地图上还有更多地点等你发现。',
@@ -148,6 +170,10 @@ export const translate = createTranslator({
       title: 'ログインを完了する',
       summary: 'スマートフォンでボタンをタップすると、Setwardにログインします。',
       body: '別の端末でご覧の場合は、メールに記載のコードをアプリに入力してください。',
+    },
+    readFailure: {
+      title: '共有されたページ',
+      summary: '現在プレビューを表示できませんが、リンクはアプリで開けます。',
     },
     notFound: {
       title: '現在は利用できません',

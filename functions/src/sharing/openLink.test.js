@@ -1,0 +1,130 @@
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { after, test } from 'node:test';
+import { getShowId } from '@setward/domain/catalogIds';
+import express from 'express';
+import { updateShow } from '../catalog/updateShow.js';
+import { createTestServices } from '../testing/createTestServices.js';
+import { publishLocations } from '../testing/publishLocations.js';
+import { openLink } from './openLink.js';
+
+const FILM = { title: 'The Vault', year: 2003, media_type: 'movie' };
+const MARKUP = `<b>"Tom" & 'Jerry'</b> {{titles}} $t(open)`;
+const ESCAPED_MARKUP =
+  '&lt;b&gt;&quot;Tom&quot; &amp; &#39;Jerry&#39;&lt;/b&gt; {{titles}} $t(open)';
+const POINT = { lat: 51.5, lng: -0.1 };
+
+const services = createTestServices();
+const [bank, markupLocation, unpublishedLocation] = await publishLocations(services, [
+  {
+    ...POINT,
+    name: 'Old Bank',
+    city: 'London',
+    country_code: 'GB',
+    photos: ['https://media.setward.test/bank.jpg'],
+    photo_credits: ['Ada Reed, CC BY 4.0'],
+    shows: [FILM],
+  },
+  {
+    ...POINT,
+    name: MARKUP,
+    city: MARKUP,
+    story: MARKUP,
+    photos: ['https://media.setward.test/a").jpg?<b>'],
+    photo_credits: [MARKUP],
+    shows: [{ title: MARKUP }],
+  },
+  { ...POINT, name: 'Private Garden' },
+]);
+const [draft] = await publishLocations(services, [{ ...POINT, name: 'Private House' }], {
+  shouldPublish: false,
+});
+await services.db.doc(`locations/${unpublishedLocation.id}`).update({ state: 'unpublished' });
+
+const server = express()
+  .use((request, response) => openLink.run(services, request, response))
+  .listen(0, '127.0.0.1');
+await once(server, 'listening');
+after(() => server.close().closeAllConnections());
+
+async function fetchPage(path, language = 'en') {
+  const response = await fetch(`http://127.0.0.1:${server.address().port}${path}`, {
+    headers: { 'accept-language': language },
+  });
+  return { status: response.status, headers: response.headers, html: await response.text() };
+}
+
+function assertIncludes(html, fragments) {
+  assert.deepEqual(
+    fragments.filter((fragment) => !html.includes(fragment)),
+    [],
+  );
+}
+
+test('names a location, credits its photo and links to the app', async () => {
+  const { status, html } = await fetchPage(`/openLink/locations/${bank.id}`);
+  assert.equal(status, 200);
+  assertIncludes(html, [
+    '<h1>Old Bank</h1>',
+    'London · United Kingdom',
+    'Filmed here: The Vault',
+    'Photo: Ada Reed, CC BY 4.0',
+    `href="setward://locations/${bank.id}"`,
+    `"og:url" content="https://links.setward.test/openLink/locations/${bank.id}"`,
+    '"og:image" content="https://media.setward.test/bank.jpg"',
+  ]);
+});
+
+test('serves a show in the accepted language, or else in English', async () => {
+  const showId = getShowId(FILM);
+  await updateShow(services, showId, { translations: { fr: { title: 'Le Coffre' } } });
+  const fetchHtml = async (language) => (await fetchPage(`/shows/${showId}`, language)).html;
+
+  assertIncludes(await fetchHtml('fr-CA'), ['<h1>Le Coffre</h1>', 'Explorez 1 lieu de tournage']);
+  assertIncludes(await fetchHtml('zh-CN,zh;q=0.9'), ['lang="zh-Hans"', '<h1>The Vault</h1>']);
+  assertIncludes(await fetchHtml('de'), ['lang="en"', `href="setward://shows/${showId}"`]);
+});
+
+test('renders markup and placeholders in catalog text as text', async () => {
+  const { html } = await fetchPage(`/locations/${markupLocation.id}`);
+  assert.doesNotMatch(html, /<b>|"Tom"/);
+  assertIncludes(html, [
+    `<h1>${ESCAPED_MARKUP}</h1>`,
+    `Filmed here: ${ESCAPED_MARKUP}`,
+    `Photo: ${ESCAPED_MARKUP}`,
+    'url(&quot;https://media.setward.test/a%22).jpg?%3Cb%3E&quot;)',
+  ]);
+});
+
+test('serves the same page for a draft, unpublished, missing or malformed target', async () => {
+  const { html: expectedHtml } = await fetchPage('/locations/missing');
+  assertIncludes(expectedHtml, ['No longer available', 'href="setward://map"', 'noindex']);
+  for (const path of [
+    `/locations/${draft.id}`,
+    `/locations/${unpublishedLocation.id}`,
+    '/locations',
+    '/locations/a%2Fb',
+    '/locations/__reserved__',
+    '/shows/missing',
+    '/admin',
+    '/sign-in?code=ABCD2345',
+  ]) {
+    const { status, html } = await fetchPage(path);
+    assert.equal(status, 404, path);
+    assert.equal(html, expectedHtml, path);
+  }
+});
+
+test('passes only email and code to the app, and forbids caching them', async () => {
+  const { headers, html } = await fetchPage('/sign-in?email=a%2Bb%40setward.test&code=AB23&x=1');
+  assertIncludes(html, ['href="setward://sign-in?email=a%2Bb%40setward.test&amp;code=AB23"']);
+  assert.equal(headers.get('cache-control'), 'no-store');
+  assert.equal(headers.get('referrer-policy'), 'no-referrer');
+});
+
+test('still links to the app when the Firestore read fails', async (t) => {
+  t.mock.method(services.db, 'getAll', () => Promise.reject(new Error('UNAVAILABLE')));
+  const { status, headers, html } = await fetchPage(`/locations/${bank.id}`);
+  assert.deepEqual([status, headers.get('cache-control')], [503, 'no-store']);
+  assertIncludes(html, [`href="setward://locations/${bank.id}"`]);
+});
