@@ -56,6 +56,13 @@ function getCollectionTags(result, error, { collection }) {
   return [{ type: 'Collection', id: collection }];
 }
 
+function callFunction({ name, data, timeoutMs }, { extra: { backend }, getState }) {
+  return toQueryResult(() => {
+    assertOnline(getState());
+    return backend.callFunction(name, data, { timeoutMs });
+  });
+}
+
 export const api = createApi({
   baseQuery: fakeBaseQuery(),
   tagTypes: ['Collection'],
@@ -134,13 +141,17 @@ export const api = createApi({
       },
     }),
 
-    callFunction: build.mutation({
-      queryFn: ({ name, data, timeoutMs }, { extra: { backend }, getState }) =>
-        toQueryResult(() => {
-          assertOnline(getState());
-          return backend.callFunction(name, data, { timeoutMs });
-        }),
+    getCallablePages: build.infiniteQuery({
+      providesTags: getCollectionTags,
+      infiniteQueryOptions: {
+        initialPageParam: null,
+        getNextPageParam: (lastPage) => lastPage.next_cursor,
+      },
+      queryFn: ({ queryArg: { name, data }, pageParam: cursor }, queryApi) =>
+        callFunction({ name, data: { ...data, cursor } }, queryApi),
     }),
+
+    callFunction: build.mutation({ queryFn: callFunction }),
   }),
 });
 

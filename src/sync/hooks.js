@@ -1,6 +1,7 @@
 // Each read hook takes a query spec, or null to read nothing. A spec with a `cacheKey` is persisted
 // for offline use. `data` is undefined until it is known; <QueryState> renders that case.
 import { skipToken } from '@reduxjs/toolkit/query';
+import flatMap from 'lodash/flatMap';
 import { useCallback, useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { api } from './api';
@@ -18,11 +19,13 @@ export function useRecords(spec) {
   return { data: currentData, error: isFetching ? undefined : error, isFetching, refetch };
 }
 
-/** Reads pages of `spec.limit` records. The last `orderBy` field must be `id`. */
-export function usePagedRecords(spec) {
-  const { currentData, error, isFetching, refetch, hasNextPage, fetchNextPage } =
-    api.useGetPagesInfiniteQuery(spec ?? skipToken);
-  const data = useMemo(() => currentData?.pages.flat(), [currentData]);
+/** A page is an array of records, or an object that has them under `recordsKey`. */
+function usePages(query, recordsKey) {
+  const { currentData, error, isFetching, refetch, hasNextPage, fetchNextPage } = query;
+  const data = useMemo(
+    () => currentData && flatMap(currentData.pages, recordsKey),
+    [currentData, recordsKey],
+  );
   const loadMore = useCallback(() => {
     if (hasNextPage && !isFetching) {
       fetchNextPage();
@@ -36,6 +39,20 @@ export function usePagedRecords(spec) {
     hasNextPage,
     loadMore,
   };
+}
+
+/** Reads pages of `spec.limit` records. The last `orderBy` field must be `id`. */
+export function usePagedRecords(spec) {
+  return usePages(api.useGetPagesInfiniteQuery(spec ?? skipToken));
+}
+
+/**
+ * Reads pages from a callable that takes a `cursor` and replies `{ records, next_cursor }`.
+ *
+ * @param spec `{ name, data, collection }`; invalidating `collection` reads the pages again
+ */
+export function usePagedCallable(spec) {
+  return usePages(api.useGetCallablePagesInfiniteQuery(spec), 'records');
 }
 
 /** Listens. `data` is shaped as in `useRecords`; `isSynced` is false while it comes from the cache. */
