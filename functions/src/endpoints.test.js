@@ -12,7 +12,15 @@ const EXPECTED_ACCESS = {
     'requestSignInLink',
     'unregisterPushToken',
   ],
-  curator: ['resolveReport', 'saveLocation', 'setLocationState'],
+  curator: [
+    'listReports',
+    'listSuspendedMembers',
+    'resolveReport',
+    'saveLocation',
+    'searchTmdbShows',
+    'setLocationState',
+    'setMemberSuspension',
+  ],
 };
 const MEMBER = { uid: 'member-1' };
 const CURATOR = { uid: 'curator-1', claims: { curator: true } };

@@ -4,7 +4,7 @@ import { omitSearchFields } from '@setward/domain/search';
 import differenceBy from 'lodash/differenceBy.js';
 import isEqual from 'lodash/isEqual.js';
 import omit from 'lodash/omit.js';
-import { createError } from '../core/createError.js';
+import { assertLocationVersion } from './assertLocationVersion.js';
 import { getCuratorRemovals } from './curatorRemovals.js';
 import { runCatalogTransaction } from './runCatalogTransaction.js';
 import { loadLocation, resolveLinks, setLocationFields } from './sourceRecords.js';
@@ -56,12 +56,10 @@ export async function saveLocation({ db, getNowMs }, input) {
     };
     setLocationFields(catalog, locationId, { ...fields, ...auditFields }, getNowMs());
 
-    const updatedAt = stored?.updated_at.toMillis() ?? null;
     if (!hasEdits(catalog, locationId)) {
       catalog.locations.set(locationId, stored);
-    } else if (updatedAt !== expectedUpdatedAt) {
-      const message = `Location ${locationId} has updated_at ${updatedAt}, expected ${expectedUpdatedAt}`;
-      throw createError('failed-precondition', 'edit_conflict', message);
+    } else if (stored) {
+      assertLocationVersion(stored, expectedUpdatedAt);
     }
   });
   return toPlainValue(omitSearchFields(locations.get(locationId)));
