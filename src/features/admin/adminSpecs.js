@@ -1,0 +1,33 @@
+import { planCollectionQueries } from '@setward/domain/search';
+
+const LOCATION_PAGE_SIZE = 25;
+
+export const SUSPENDED_MEMBERS_SPEC = { name: 'listSuspendedMembers', collection: 'users' };
+
+/** `state` is 'open' or 'actioned'. */
+export function getReportsSpec(state) {
+  return { name: 'listReports', data: { state }, collection: 'reports' };
+}
+
+function getLocationQuery(state, text) {
+  const queries = text.trim() === '' ? [] : planCollectionQueries('locations', text, { state });
+  // Only the unordered query filters on every word. A single word has none and needs none.
+  const searchQuery = queries.find((query) => !query.orderBy) ?? queries[0];
+  return (
+    searchQuery ?? {
+      filters: state ? [['state', '==', state]] : [],
+      orderBy: ['updated_at', 'desc'],
+    }
+  );
+}
+
+/** Every location in `state` (null for any) that matches `text`; without text, latest edit first. */
+export function getLocationListSpec(state, text) {
+  const { filters, orderBy } = getLocationQuery(state, text);
+  return {
+    collection: 'locations',
+    where: filters,
+    orderBy: orderBy ? [orderBy, ['id', 'desc']] : [['id', 'asc']],
+    limit: LOCATION_PAGE_SIZE,
+  };
+}
