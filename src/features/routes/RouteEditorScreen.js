@@ -19,6 +19,7 @@ import RouteStop from './components/RouteStop';
 import MapLinkButton from './components/MapLinkButton';
 import PathOverview from './components/PathOverview';
 import ShortestOrderButton from './components/ShortestOrderButton';
+import { useDragReorder } from './hooks/useDragReorder';
 import { useRouteMenu } from './hooks/useRouteMenu';
 import { useStopEditing } from './hooks/useStopEditing';
 import { useStops } from './hooks/useStops';
@@ -35,6 +36,7 @@ export default function RouteEditorScreen({ navigation, route: { params } }) {
   const stopList = useStops(route.stop_ids);
   const showRouteMenu = useRouteMenu();
   const { moveStop, removeStop, getMoveItems, showStopMenu } = useStopEditing(route);
+  const dragProps = useDragReorder(moveStop);
   const disableGuard = useUnsavedChangesGuard(route.isSaved && route.hasDraft);
   const missingStopCount = MIN_ROUTE_STOPS - route.stop_ids.length;
   const nameError =
@@ -142,7 +144,7 @@ export default function RouteEditorScreen({ navigation, route: { params } }) {
             onRemove={() => removeStop(index)}
           />
         )}
-        onReorder={({ from, to }) => moveStop(from, to)}
+        {...dragProps}
         ListHeaderComponent={header}
         ListFooterComponent={listFooter}
         keyboardShouldPersistTaps="handled"

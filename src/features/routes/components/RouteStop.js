@@ -87,4 +87,5 @@ const styles = StyleSheet.create({
   picture: { width: 46, height: 46, borderRadius: radii.thumbnail },
   dimmed: { opacity: 0.35 },
   text: { flex: 1, marginLeft: 2 },
+  handle: { touchAction: 'none' },
 });

@@ -6,6 +6,7 @@ import { navigateTo } from '../../../core/navigation';
 import { useDialogs } from '../../../ui/dialogs/useDialogs';
 import { openDirections } from '../../catalog/services/openDirections';
 import { editRoute, editStopsWithUndo } from '../routeActions';
+import { describeStop } from '../routeText';
 
 /** Returns the editor's operations on the stop at an index of `route.stop_ids`. */
 export function useStopEditing({ id: routeId, stop_ids: stopIds }) {
@@ -46,7 +47,7 @@ export function useStopEditing({ id: routeId, stop_ids: stopIds }) {
       },
     ];
     return showMenu({
-      title: stop.name ?? t('catalog.unknownLocation'),
+      title: describeStop(stop).name,
       items: [...(stop.is_available ? locationItems : []), ...getMoveItems(index)],
     });
   }
