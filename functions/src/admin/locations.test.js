@@ -57,6 +57,8 @@ test('creates a draft whatever state is sent, and publishes only the reviewed ve
   });
 
   const edited = await saveFields(draft, { story: 'Second version' });
+  assert.deepEqual([draft.revision, edited.revision], [1, 2]);
+  assert.deepEqual(await saveFields(draft, { story: 'Second version' }), edited);
   await assert.rejects(setState(draft, 'published'), { details: { reason: 'edit_conflict' } });
   assert.deepEqual(await readPinNames(services.db), []);
 

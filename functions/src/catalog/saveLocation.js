@@ -9,7 +9,7 @@ import { getCuratorRemovals } from './curatorRemovals.js';
 import { runCatalogTransaction } from './runCatalogTransaction.js';
 import { loadLocation, resolveLinks, setLocationFields } from './sourceRecords.js';
 
-const VERSION_FIELDS = ['updated_at', 'updated_by'];
+const VERSION_FIELDS = ['updated_at', 'updated_by', 'revision'];
 
 async function replaceLinks(catalog, locationId, inputs) {
   await catalog.loadLinks('location_id', [locationId]);
@@ -49,6 +49,7 @@ export async function saveLocation({ db, getNowMs }, input) {
     const auditFields = {
       created_by: stored ? stored.created_by : curatorId,
       updated_by: curatorId,
+      revision: (stored?.revision ?? 0) + 1,
       curator_removals: getCuratorRemovals(
         { location: stored, links: storedLinks },
         { location: fields, links },
