@@ -103,6 +103,23 @@ test('keeps the text and the location id through a failed save and a disconnecti
   expect(secondCall).toEqual(firstCall);
 });
 
+test('saves the merged text before it publishes after a conflict', async () => {
+  const { callFunction, services } = await openScreen('LocationEditor', { locationId: 'L2' });
+  const fields = { city: 'Iver', updated_at: 2000 };
+  services.backend.applyServerChange({ collection: 'locations', id: 'L2', fields });
+  callFunction
+    .mockResolvedValue({ ...RECORDS.locations[1], updated_at: 3000 })
+    .mockRejectedValueOnce(createAppError('failed-precondition', 'edit_conflict', 'Stale version'));
+  await enterText('Story', 'My story.');
+  for (const label of ['Save', 'Back to the editor', 'Preview and publish', 'Publish']) {
+    await pressText(label);
+  }
+  expect(callFunction.mock.calls.slice(-2)).toMatchObject([
+    ['saveLocation', { expected_updated_at: 2000, fields: { city: 'Iver', story: 'My story.' } }],
+    ['setLocationState', { expected_updated_at: 3000, state: 'published' }],
+  ]);
+});
+
 test('offers entry by hand while TMDB is unavailable, and restores a removed link', async () => {
   const { callFunction } = await openScreen('LocationEditor');
   callFunction.mockRejectedValue(createAppError('unavailable', 'tmdb_unavailable', 'Status 503'));

@@ -20,6 +20,7 @@ export function useLocationEditor(initialVersion) {
   const { isDirty } = form.formState;
   const disableGuard = useUnsavedChangesGuard(isDirty);
   const [pendingAction, setPendingAction] = useState(null);
+  const [isPickingPhotos, setIsPickingPhotos] = useState(false);
   const [error, setError] = useState(null);
 
   async function reviewConflicts() {
@@ -73,6 +74,9 @@ export function useLocationEditor(initialVersion) {
     location,
     pendingAction,
     error,
+    isBusy: pendingAction !== null || isPickingPhotos,
+    isPickingPhotos,
+    setIsPickingPhotos,
 
     saveLocation: form.handleSubmit((values) =>
       runAction('save', async () => {

@@ -24,7 +24,7 @@ function EditorNotice({ error, isOnline }) {
 export default function EditorFooter({ editor }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { location, pendingAction } = editor;
+  const { location, pendingAction, isBusy } = editor;
   const isPublished = location.state === 'published';
   const saveButton = (
     <Button
@@ -32,7 +32,7 @@ export default function EditorFooter({ editor }) {
       variant={isPublished ? 'primary' : 'secondary'}
       label={t('common.save')}
       isLoading={pendingAction === 'save'}
-      disabled={!isOnline || pendingAction !== null}
+      disabled={!isOnline || isBusy}
       onPress={editor.saveLocation}
     />
   );
@@ -42,7 +42,7 @@ export default function EditorFooter({ editor }) {
       variant={isPublished ? 'secondary' : 'primary'}
       label={t(isPublished ? 'admin.editor.preview' : 'admin.editor.previewAndPublish')}
       isLoading={!isPublished && pendingAction === 'changeState'}
-      disabled={pendingAction !== null}
+      disabled={isBusy}
       onPress={editor.previewLocation}
     />
   );

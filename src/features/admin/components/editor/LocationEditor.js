@@ -31,7 +31,7 @@ export default function LocationEditor({ initialVersion }) {
               variant="link"
               label={t('admin.editor.unpublish')}
               isLoading={pendingAction === 'changeState'}
-              disabled={pendingAction !== null}
+              disabled={editor.isBusy}
               onPress={editor.unpublishLocation}
             />
           )
@@ -48,7 +48,10 @@ export default function LocationEditor({ initialVersion }) {
           <BasicsSection />
           <PositionSection />
           <LinksSection />
-          <PhotosSection />
+          <PhotosSection
+            isPicking={editor.isPickingPhotos}
+            onPickingChange={editor.setIsPickingPhotos}
+          />
           <VisitSection />
           <FunFactsSection />
           <DetailsSection />

@@ -1,6 +1,6 @@
 import { CATALOG_LIMITS } from '@setward/domain/schemas/catalog';
 import { photoAddressSchema } from '@setward/domain/schemas/locationForm';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { discardPhotos, pickPhotos } from '../../../../media/photoActions';
@@ -10,12 +10,11 @@ import { useListField } from '../../hooks/useListField';
 import ListSection from './ListSection';
 import PhotoCard from './PhotoCard';
 
-export default function PhotosSection() {
+export default function PhotosSection({ isPicking, onPickingChange }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { promptText, showMenu } = useDialogs();
   const { fields, append, move, removeWithUndo } = useListField('photos');
-  const [isPicking, setIsPicking] = useState(false);
   const pickedFiles = useRef([]);
   const freeCount = CATALOG_LIMITS.photoCount - fields.length;
 
@@ -31,11 +30,11 @@ export default function PhotosSection() {
   }
 
   async function addFromLibrary() {
-    setIsPicking(true);
+    onPickingChange(true);
     const files = await dispatch(pickPhotos({ maxCount: freeCount }));
     pickedFiles.current = [...pickedFiles.current, ...files];
     files.forEach((file) => appendPhoto(file.uri, file));
-    setIsPicking(false);
+    onPickingChange(false);
   }
 
   async function addFromAddress() {

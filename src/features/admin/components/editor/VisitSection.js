@@ -30,7 +30,12 @@ export default function VisitSection() {
         />
       </ListGroup>
       {TOURIST_FIELDS.map((name) => (
-        <EditorField key={name} name={`tourist_info.${name}`} isNote />
+        <EditorField
+          key={name}
+          name={`tourist_info.${name}`}
+          placeholder={t(`admin.editor.visitExample.${name}`)}
+          isNote
+        />
       ))}
     </FormSection>
   );
