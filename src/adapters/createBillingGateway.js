@@ -54,7 +54,7 @@ export function createBillingGateway({ settings: { premiumProductId: sku } }) {
     Iap.purchaseErrorListener((error) => checkout?.reject(error));
   });
 
-  // Play can drop the connection at any time; initConnection returns at once while it is open.
+  // Play can drop the connection at any time, so each call opens it first.
   async function callStore(sendRequest) {
     try {
       addStoreListeners();

@@ -16,7 +16,7 @@ import { useGoBackOnUpgrade } from './hooks/useGoBackOnUpgrade';
 import { selectIsPremium } from './premiumSelectors';
 import { premiumScreenOpened } from './purchaseSlice';
 
-const HERO_HEIGHT_RATIO = 0.32;
+const HERO_HEIGHT_RATIO = 0.34;
 
 /** Params: `reason` ('journeys' or 'routes'), and `availableAt`, the epoch ms of the next journey. */
 export default function PremiumScreen({ route }) {

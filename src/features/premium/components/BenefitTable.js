@@ -10,16 +10,18 @@ import Icon from '../../../ui/Icon';
 import ListGroup from '../../../ui/ListGroup';
 import { spacing } from '../../../ui/theme';
 
+const VALUE_TEXT_PROPS = { align: 'center', numberOfLines: 1, adjustsFontSizeToFit: true };
+
 function TableRow({ name, free, premium, ...viewProps }) {
   return (
     <View style={styles.row} {...viewProps}>
       <AppText color="text" style={styles.nameCell}>
         {name}
       </AppText>
-      <AppText variant="secondary" align="center" style={styles.freeCell}>
+      <AppText variant="secondary" {...VALUE_TEXT_PROPS} style={styles.freeCell}>
         {free}
       </AppText>
-      <AppText variant="label" color="premium" align="center" style={styles.premiumCell}>
+      <AppText variant="label" color="premium" {...VALUE_TEXT_PROPS} style={styles.premiumCell}>
         {premium}
       </AppText>
     </View>
@@ -65,7 +67,7 @@ export default function BenefitTable() {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 46, flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.xs },
+  row: { minHeight: 48, flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.sm },
   nameCell: { flex: 1 },
   freeCell: { width: '19%' },
   premiumCell: { width: '31%' },
