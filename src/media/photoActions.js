@@ -90,7 +90,7 @@ export function removeUploads(urls) {
   };
 }
 
-/** Deletes every local copy, so that no private photo stays on the device after a sign-out. */
+/** Deletes every local copy, so that no photo of a deleted account stays on the device. */
 export function discardAllPhotos() {
   return (dispatch, getState, { photoFiles }) => photoFiles.removeAllCopies();
 }

@@ -6,28 +6,22 @@ import {
 import pick from 'lodash/pick';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { useIsOnline } from '../../sync/hooks';
-import Avatar from '../../ui/Avatar';
 import Button from '../../ui/Button';
-import ButtonRow from '../../ui/ButtonRow';
 import ErrorNotice from '../../ui/ErrorNotice';
 import FormField from '../../ui/FormField';
-import Notice from '../../ui/Notice';
 import Screen from '../../ui/Screen';
-import { spacing } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
 import { useSchemaForm } from '../../ui/useSchemaForm';
 import { useUnsavedChangesGuard } from '../../ui/useUnsavedChangesGuard';
 import { updateProfile } from '../auth/accountCommands';
 import { selectProfile } from '../auth/accountSelectors';
+import AvatarField from './components/AvatarField';
 import { useAvatarEdit } from './hooks/useAvatarEdit';
 
 export default function EditProfileScreen({ navigation }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const isOnline = useIsOnline();
   const profile = useSelector(selectProfile);
   const avatar = useAvatarEdit(profile.avatar_url);
   const { control, formState, handleSubmit, reset, setFocus } = useSchemaForm(
@@ -35,6 +29,7 @@ export default function EditProfileScreen({ navigation }) {
     pick(profile, ['display_name', 'bio']),
   );
   const { dirtyFields, isDirty, isSubmitting } = formState;
+  const isUploading = avatar.uploadPercent !== null;
   const displayName = useWatch({ control, name: 'display_name' });
   const disableGuard = useUnsavedChangesGuard(isDirty || avatar.isChanged);
 
@@ -59,7 +54,11 @@ export default function EditProfileScreen({ navigation }) {
         <>
           <ErrorNotice error={avatar.error} onRetry={saveProfile} />
           <Button
-            label={t('common.save')}
+            label={
+              isUploading
+                ? t('profile.uploading', { percent: avatar.uploadPercent })
+                : t('common.save')
+            }
             isLoading={isSubmitting}
             disabled={avatar.isPicking}
             onPress={saveProfile}
@@ -67,34 +66,13 @@ export default function EditProfileScreen({ navigation }) {
         </>
       }
     >
-      <View style={styles.avatar}>
-        <Avatar name={displayName} url={avatar.url} size={120} />
-      </View>
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          icon="image-outline"
-          label={t(avatar.url ? 'profile.changePhoto' : 'profile.addPhoto')}
-          isLoading={avatar.isPicking}
-          disabled={!isOnline || isSubmitting}
-          onPress={avatar.pickAvatar}
-        />
-        {Boolean(avatar.url) && (
-          <Button
-            variant="danger"
-            label={t('profile.removePhoto')}
-            disabled={isSubmitting}
-            onPress={avatar.removeAvatar}
-          />
-        )}
-      </ButtonRow>
-      {!isOnline && <Notice tone="offline" message={t('profile.photoNeedsConnection')} />}
+      <AvatarField avatar={avatar} displayName={displayName} disabled={isSubmitting} />
       <FormField
         control={control}
         name="display_name"
         label={t('profile.name')}
         characterLimit={MAX_DISPLAY_NAME_LENGTH}
-        readOnly={isSubmitting && avatar.isChanged}
+        readOnly={isUploading}
         autoCapitalize="words"
         autoComplete="name"
         autoCorrect={false}
@@ -109,13 +87,9 @@ export default function EditProfileScreen({ navigation }) {
         placeholder={t('profile.bioPlaceholder')}
         hint={t('profile.publicHint')}
         characterLimit={MAX_BIO_LENGTH}
-        readOnly={isSubmitting && avatar.isChanged}
+        readOnly={isUploading}
         multiline
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  avatar: { alignItems: 'center', paddingVertical: spacing.sm },
-});

@@ -9,6 +9,7 @@ import Chip from '../../../ui/Chip';
 import Notice from '../../../ui/Notice';
 import SegmentedControl from '../../../ui/SegmentedControl';
 import { spacing } from '../../../ui/theme';
+import { useDeferredSelector } from '../../../ui/useDeferredSelector';
 import { selectDownloadedFavoriteCount, selectFavoriteCount } from '../favoriteSelectors';
 import { favoriteViewChanged, selectFavoriteView, SORT_ORDERS } from '../favoriteViewSlice';
 
@@ -18,8 +19,8 @@ export default function FavoriteControls() {
   const { positionProvider } = useServices();
   const { sortOrder, isGroupedByCity } = useSelector(selectFavoriteView);
   const hasPosition = useSelector((state) => selectPosition(state) !== null);
-  const favoriteCount = useSelector(selectFavoriteCount);
-  const downloadedCount = useSelector(selectDownloadedFavoriteCount);
+  const favoriteCount = useDeferredSelector(selectFavoriteCount);
+  const downloadedCount = useDeferredSelector(selectDownloadedFavoriteCount);
   const [isLocating, setIsLocating] = useState(false);
 
   async function changeSortOrder(nextSortOrder) {

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { selectPosition } from '../../../core/positionSlice';
 import { useFormatters } from '../../../i18n/useFormatters';
+import { useDeferredSelector } from '../../../ui/useDeferredSelector';
 import { groupByCity, sortFavorites } from '../arrangeFavorites';
 import { selectFavoriteLocations } from '../favoriteSelectors';
 import { selectFavoriteView } from '../favoriteViewSlice';
@@ -16,7 +17,7 @@ const getCollator = memoize((locale) => new Intl.Collator(locale, { numeric: tru
 export function useFavoriteRows(searchText) {
   const { t, i18n } = useTranslation();
   const { formatCountry } = useFormatters();
-  const locations = useSelector(selectFavoriteLocations);
+  const locations = useDeferredSelector(selectFavoriteLocations);
   const { sortOrder, isGroupedByCity } = useSelector(selectFavoriteView);
   const position = useSelector((state) => sortOrder === 'distance' && selectPosition(state));
   const collator = getCollator(i18n.language);

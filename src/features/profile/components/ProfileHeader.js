@@ -19,17 +19,25 @@ export default function ProfileHeader({ action }) {
     <>
       <View style={styles.identity}>
         <Avatar name={profile?.display_name} url={profile?.avatar_url} size={64} />
-        <AppText role="heading" variant="title" numberOfLines={3} style={styles.name}>
-          {profile?.display_name || t('profile.tab')}
-        </AppText>
-        <IconButton
-          icon="pencil"
-          label={t('profile.edit')}
-          onPress={() => navigation.navigate('EditProfile')}
-        />
-        {action}
+        <View style={styles.text}>
+          <View style={styles.nameRow}>
+            <AppText role="heading" variant="title" numberOfLines={2} style={styles.text}>
+              {profile?.display_name || t('profile.tab')}
+            </AppText>
+            <IconButton
+              icon="pencil"
+              label={t('profile.edit')}
+              onPress={() => navigation.navigate('EditProfile')}
+            />
+            {action}
+          </View>
+          {Boolean(profile?.bio) && (
+            <AppText variant="secondary" numberOfLines={3}>
+              {profile.bio}
+            </AppText>
+          )}
+        </View>
       </View>
-      {Boolean(profile?.bio) && <AppText numberOfLines={4}>{profile.bio}</AppText>}
       {profile && (
         <StatRow
           stats={[
@@ -60,7 +68,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     marginTop: spacing.lg,
-    marginRight: -10,
+    gap: spacing.md,
   },
-  name: { flex: 1, marginLeft: spacing.md },
+  text: { flex: 1, minWidth: 0 },
+  // The negative margin aligns the last icon, not its touch target, with the gutter.
+  nameRow: { flexDirection: 'row', alignItems: 'center', marginRight: -10 },
 });

@@ -1,7 +1,7 @@
-import { useDeferredValue } from 'react';
+import { createSelector } from '@reduxjs/toolkit';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { shallowEqual, useSelector } from 'react-redux';
 import AppText from '../../../ui/AppText';
 import Artwork from '../../../ui/artwork/Artwork';
 import HorizontalList from '../../../ui/HorizontalList';
@@ -9,18 +9,23 @@ import MediaRow from '../../../ui/MediaRow';
 import Section from '../../../ui/Section';
 import Skeleton from '../../../ui/Skeleton';
 import { radii } from '../../../ui/theme';
+import { useDeferredSelector } from '../../../ui/useDeferredSelector';
 
 const PREVIEW_ITEM_COUNT = 8;
+
+function createPreviewSelector({ selectIsLoading, selectIds, selectItems }) {
+  return createSelector([selectIsLoading, selectIds, selectItems], (isLoading, ids, items) => ({
+    isLoading,
+    total: ids.length,
+    items: items.slice(0, PREVIEW_ITEM_COUNT),
+  }));
+}
 
 /** The most recent items of a list from defineSavedList. */
 export default function SavedListSection({ savedList, ItemComponent, title, emptyState, onOpen }) {
   const { t } = useTranslation();
-  const isLoading = useSelector(savedList.selectIsLoading);
-  const total = useSelector((state) => savedList.selectIds(state).length);
-  // This tab stays mounted under other screens, where a tap must not wait for a new card here.
-  const items = useDeferredValue(
-    useSelector((state) => savedList.selectItems(state).slice(0, PREVIEW_ITEM_COUNT), shallowEqual),
-  );
+  const selectPreview = useMemo(() => createPreviewSelector(savedList), [savedList]);
+  const { isLoading, total, items } = useDeferredSelector(selectPreview);
   return (
     <Section
       title={title}

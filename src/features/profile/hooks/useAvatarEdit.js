@@ -9,6 +9,7 @@ export function useAvatarEdit(savedUrl) {
   // undefined keeps the saved avatar, and null removes it.
   const [photo, setPhoto] = useState(undefined);
   const [isPicking, setIsPicking] = useState(false);
+  const [uploadPercent, setUploadPercent] = useState(null);
   const [error, setError] = useState(null);
   const isMounted = useRef(false);
 
@@ -33,10 +34,20 @@ export function useAvatarEdit(savedUrl) {
     setError(null);
   }
 
+  function uploadAvatar() {
+    const onProgress = (fraction) => setUploadPercent(Math.floor(100 * fraction));
+    onProgress(0);
+    return dispatch(uploadPhoto(photo, 'avatars', { onProgress })).finally(() =>
+      setUploadPercent(null),
+    );
+  }
+
   return {
     url: photo === undefined ? savedUrl : photo?.uri,
     isChanged: photo !== undefined,
     isPicking,
+    /** null unless an upload is in progress. */
+    uploadPercent,
     error,
 
     async pickAvatar() {
@@ -57,7 +68,7 @@ export function useAvatarEdit(savedUrl) {
       }
       setError(null);
       try {
-        const url = photo && (await dispatch(uploadPhoto(photo, 'avatars')));
+        const url = photo && (await uploadAvatar());
         dispatch(isMounted.current ? updateProfile({ avatar_url: url }) : removeUploads([url]));
         return isMounted.current;
       } catch (uploadError) {
