@@ -1,4 +1,4 @@
-import { randomInt, scrypt, timingSafeEqual } from 'node:crypto';
+import { randomInt, randomUUID, scrypt, timingSafeEqual } from 'node:crypto';
 import { promisify } from 'node:util';
 import { buildShareUrl } from '@setward/domain/appLinks';
 import {
@@ -8,6 +8,7 @@ import {
   signInRequestSchema,
 } from '@setward/domain/schemas/signIn';
 import times from 'lodash/times.js';
+import { z } from 'zod';
 import { createError } from '../core/createError.js';
 import { defineCallable } from '../core/defineCallable.js';
 import { hashText } from '../core/hashText.js';
@@ -115,17 +116,20 @@ export const requestSignInLink = defineCallable({
   },
 });
 
+/** A spent code is accepted again only with the `request_id` that spent it, after a lost reply. */
 export const redeemSignInCode = defineCallable({
   access: 'public',
-  schema: signInCodeSchema,
-  async handle(context, { email, code }) {
+  schema: signInCodeSchema.extend({ request_id: z.uuid().default(() => randomUUID()) }),
+  async handle(context, { email, code, request_id }) {
     const { db, getNowMs } = context;
     const reference = getCodeReference(db, email);
+    const requestHash = hashText(request_id);
     // A wrong code returns instead of throwing, so that its attempt is committed.
     const { customToken, remainingAttemptCount } = await db.runTransaction(async (transaction) => {
       const stored = (await transaction.get(reference)).data();
-      if (!stored || stored.expires_at.toMillis() <= getNowMs()) {
-        throw createError('failed-precondition', 'code_expired', 'email has no unexpired code');
+      const isSpent = stored?.request_hash && stored.request_hash !== requestHash;
+      if (!stored || isSpent || stored.expires_at.toMillis() <= getNowMs()) {
+        throw createError('failed-precondition', 'code_expired', 'email has no valid code');
       }
       if (stored.attempt_count >= MAX_CODE_ATTEMPTS) {
         return { remainingAttemptCount: 0 };
@@ -135,7 +139,7 @@ export const redeemSignInCode = defineCallable({
         transaction.update(reference, { attempt_count: attemptCount });
         return { remainingAttemptCount: MAX_CODE_ATTEMPTS - attemptCount };
       }
-      transaction.delete(reference);
+      transaction.update(reference, { request_hash: requestHash });
       return { customToken: await createSignInToken(context, email) };
     });
     if (!customToken) {

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { mock, test } from 'node:test';
 import { LOCALES } from '@setward/domain/enums';
 import { SIGN_IN_CODE_LIFETIME_MS } from '@setward/domain/schemas/signIn';
@@ -31,8 +32,12 @@ function createFixture() {
       assert.equal(searchParams.get('email'), email.trim().toLowerCase());
       return searchParams.get('code');
     },
-    async redeemCode(code, email = EMAIL) {
-      const reply = await runCallable(redeemSignInCode, services, { email, code });
+    async redeemCode(code, email = EMAIL, requestId = undefined) {
+      const reply = await runCallable(redeemSignInCode, services, {
+        email,
+        code,
+        request_id: requestId,
+      });
       return decodeJwt(reply.custom_token).uid;
     },
   };
@@ -70,6 +75,18 @@ test('issues one token when the same code is redeemed concurrently', async () =>
   const code = await requestCode();
   const results = await Promise.allSettled([redeemCode(code), redeemCode(code)]);
   assert.deepEqual(results.map(({ status }) => status).sort(), ['fulfilled', 'rejected']);
+});
+
+test('accepts a spent code again only with the same request_id', async () => {
+  const { requestCode, redeemCode } = createFixture();
+  const code = await requestCode();
+  const requestId = randomUUID();
+  const uid = await redeemCode(code, EMAIL, requestId);
+  assert.equal(await redeemCode(code, EMAIL, requestId), uid);
+  await assert.rejects(redeemCode(WRONG_CODE, EMAIL, requestId), { code: 'permission-denied' });
+  await assert.rejects(redeemCode(code, EMAIL, randomUUID()), {
+    details: { reason: 'code_expired' },
+  });
 });
 
 test('locks a code after MAX_CODE_ATTEMPTS wrong attempts, until a new request', async () => {

@@ -15,6 +15,7 @@ import { requireAccount } from './requireAccount';
 import { SIGN_IN_FLOW_LIFETIME_MS } from './sessionSlice';
 import { SIGN_IN_TIMEOUT_MS } from './signInActions';
 
+jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('firebase/auth', () => require('./testing/firebaseAuthMock'));
 
 const EMAIL = 'alex@setward.test';
@@ -127,7 +128,7 @@ test('backing out cancels the running sign-in and drops the pending action', asy
   expect(getWrittenFields()).toEqual([]);
 });
 
-test('ignores a sign-in that finishes after SIGN_IN_TIMEOUT_MS, and retries with its token', async () => {
+test('ignores a sign-in that finishes after SIGN_IN_TIMEOUT_MS, and retries the same request', async () => {
   await openGate();
   await requestCode();
   delayNextSignIn(SIGN_IN_TIMEOUT_MS + 1000);
@@ -136,10 +137,12 @@ test('ignores a sign-in that finishes after SIGN_IN_TIMEOUT_MS, and retries with
   expect(screen.getByText('We couldn’t sign you in. Please try again.')).toBeOnTheScreen();
   expect(getUid()).toBeNull();
 
+  const [, firstRequest] = backend.callFunction.mock.lastCall;
+  expect(firstRequest.request_id).toEqual(expect.any(String));
   backend.callFunction.mockClear();
   await pressButton('Retry');
   expect(getUid()).toBe(TEST_UID);
-  expect(backend.callFunction).not.toHaveBeenCalledWith('redeemSignInCode', expect.anything());
+  expect(backend.callFunction).toHaveBeenCalledWith('redeemSignInCode', firstRequest);
 });
 
 test('offers Retry when the server cannot issue a token', async () => {

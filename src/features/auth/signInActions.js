@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import {
   OAuthProvider,
   signInWithCredential,
@@ -15,8 +16,8 @@ import { runSignOutSteps } from './signOutActions';
 
 export const SIGN_IN_TIMEOUT_MS = 20_000;
 
-// A redeemed code is spent, so a retry after a failed Firebase sign-in reuses its custom token.
-const customTokensByCode = new Map();
+// Constant until a sign-in succeeds, so that a retry can redeem the code that its first try spent.
+let redemptionRequestId = null;
 
 function throwSignInError(error) {
   throw createAppError('unavailable', 'sign_in_failed', error.message);
@@ -37,6 +38,7 @@ function establishSession(signIn, signal) {
       await dispatch(runSignOutSteps());
     }
     await updateCurrentUser(auth, user);
+    redemptionRequestId = null;
   };
 }
 
@@ -53,14 +55,13 @@ export function requestSignInMail(email) {
 export function signInWithCode({ email, code }, signal) {
   return async (dispatch, getState, { backend }) => {
     assertOnline(getState());
-    const tokenKey = `${email}/${code}`;
-    if (!customTokensByCode.has(tokenKey)) {
-      const reply = await backend.callFunction('redeemSignInCode', { email, code });
-      customTokensByCode.set(tokenKey, reply.custom_token);
-    }
-    const customToken = customTokensByCode.get(tokenKey);
+    redemptionRequestId ??= randomUUID();
+    const { custom_token: customToken } = await backend.callFunction('redeemSignInCode', {
+      email,
+      code,
+      request_id: redemptionRequestId,
+    });
     await dispatch(establishSession((auth) => signInWithCustomToken(auth, customToken), signal));
-    customTokensByCode.clear();
   };
 }
 
