@@ -44,7 +44,10 @@ test('sign-in', async ({ app, page, t, tapButton, captureState }, { project }) =
   await captureState('sign-in-code-error', 'errors.code_incorrect', { count: 4 });
 
   const { code, htmlUrl } = await readSignInMail(email);
+  const pendingRoute = new Promise((resolve) => page.route('**/ensureUser', resolve));
   await page.getByLabel(t('auth.code.label')).fill(code);
+  await captureState('sign-in-loading', 'auth.completionDelayed');
+  await (await pendingRoute).continue();
   await captureState('sign-in-name', 'auth.name.title');
   await tapButton('common.back');
   await captureState('sign-in-name-leave', 'auth.name.leaveMessage');
@@ -59,10 +62,13 @@ test('sign-in', async ({ app, page, t, tapButton, captureState }, { project }) =
   await captureState('sign-in-link', 'auth.link.title');
   await tapButton('auth.link.confirm');
   await captureState('sign-in-link-expired', 'errors.code_expired');
-  await tapButton('common.cancel');
+  await tapButton('auth.link.renew');
+  await expect(page.getByLabel(t('auth.email.label'))).toHaveValue('noor@setward.test');
   await app.setOffline(true);
   await submitEmail(email);
   await captureState('sign-in-offline', 'errors.offline');
+  await app.setOffline(false);
+  await expect(page.getByText(t('errors.offline'))).toBeHidden();
 });
 
 test('settings as a guest', async ({ page, tapButton, captureState }) => {
@@ -91,8 +97,6 @@ test('settings as a member', async ({ app, page, tapButton, captureState }) => {
   await app.setOffline(true);
   await captureState('settings-delete-offline', 'errors.offline');
   await tapButton('common.back');
-  await tapButton('settings.export');
-  await captureState('settings-offline', 'errors.offline');
 
   const language = await page.getByRole('radio', { checked: true }).innerText();
   for (const name of ['Español', language]) {
@@ -100,4 +104,7 @@ test('settings as a member', async ({ app, page, tapButton, captureState }) => {
   }
   await tapButton('auth.signOut');
   await captureState('settings-sign-out', 'settings.signOutTitle');
+  await tapButton('common.cancel');
+  await tapButton('settings.export');
+  await captureState('settings-offline', 'errors.offline');
 });

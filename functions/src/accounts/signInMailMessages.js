@@ -46,7 +46,7 @@ export const SIGN_IN_MAIL_MESSAGES = {
   },
   ja: {
     subject: 'Setwardのログインコード：{{code}}',
-    heading: '次のシーンが待っています',
+    heading: '次のシーンへ',
     intro: 'スマートフォンでこのリンクを開くと、{{email}} でログインできます。',
     button: 'Setwardにログイン',
     codeIntro: '別の端末でご覧の場合は、アプリにこのコードを入力してください。',

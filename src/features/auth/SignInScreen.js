@@ -22,14 +22,21 @@ export default function SignInScreen({ navigation, route }) {
 
   const clearLink = () => navigation.replaceParams({});
 
-  function changeEmail() {
-    setInitialEmail(codeRequest.email);
+  function openEmailStep(email) {
+    setInitialEmail(email);
     clearLink();
     dispatch(codeRequestChanged(null));
   }
 
   if (link && link.email !== (user ?? codeRequest)?.email) {
-    return <LinkConfirmationStep key={link.code} link={link} onCancel={clearLink} />;
+    return (
+      <LinkConfirmationStep
+        key={link.code}
+        link={link}
+        onRenew={() => openEmailStep(link.email)}
+        onCancel={clearLink}
+      />
+    );
   }
   if (user) {
     return needsDisplayName ? <DisplayNameStep /> : <CompletionStep />;
@@ -41,7 +48,7 @@ export default function SignInScreen({ navigation, route }) {
         codeRequest={codeRequest}
         linkCode={link?.code}
         onResent={clearLink}
-        onChangeEmail={changeEmail}
+        onChangeEmail={() => openEmailStep(codeRequest.email)}
       />
     );
   }

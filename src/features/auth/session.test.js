@@ -87,26 +87,29 @@ test('signs out despite a stalled or throwing step, and syncs the queue at the n
 });
 
 test('gives the next user neither a late reply nor a queued write of the previous user', async () => {
-  const backend = createMemberBackend();
-  const listenToRecords = jest.spyOn(backend, 'listenToRecords');
-  const { setConnected, store } = await createTestApp({ backend, auth: backend });
-  const [, deliverRoutes] = listenToRecords.mock.calls.find(
-    ([{ collection }]) => collection === 'routes',
-  );
-  await setConnected(false);
-  const writeChange = jest.spyOn(backend, 'writeChange');
-  store.dispatch(updateProfile({ bio: 'offline' }));
+  const { backend, store } = await startMemberApp();
+  const replyDelayMs = SIGN_OUT_STEP_TIMEOUT_MS + 1000;
+  const writeChange = jest
+    .spyOn(backend, 'writeChange')
+    .mockImplementation(() => new Promise((resolve) => setTimeout(resolve, replyDelayMs)));
+  store.dispatch(updateProfile({ bio: 'in flight' }));
+  store.dispatch(updateProfile({ bio: 'queued' }));
+  await advanceTime();
   store.dispatch(signOutUser());
   await advanceTime(SIGN_OUT_STEP_TIMEOUT_MS);
-
   backend.setUser({ uid: 'user-2' });
-  await setConnected(true);
   await advanceTime();
-  deliverRoutes([{ id: 'route-1', user_id: TEST_UID, name: 'London', stop_ids: [] }]);
-  await advanceTime(10_000);
+
+  backend.applyServerChange({
+    operation: 'set',
+    collection: 'routes',
+    id: 'route-1',
+    fields: { user_id: TEST_UID, name: 'London', stop_ids: [] },
+  });
+  await advanceTime(replyDelayMs);
 
   expect(selectUid(store.getState())).toBe('user-2');
   expect(getCollectionSelector('routes')(store.getState())).toEqual({});
   expect(getCollectionSelector('profiles')(store.getState())).toEqual({});
-  expect(writeChange).not.toHaveBeenCalled();
+  expect(writeChange.mock.calls.map(([{ fields }]) => fields)).toEqual([{ bio: 'in flight' }]);
 });

@@ -2,7 +2,6 @@ import { signOut } from 'firebase/auth';
 import { applyTimeout } from '../../core/applyTimeout';
 import { navigateTo } from '../../core/navigation';
 import { i18n } from '../../i18n/i18n';
-import { discardAllPhotos } from '../../media/photoActions';
 import { eraseUserData } from '../../sync/eraseUserData';
 import { selectUid } from '../../sync/userDataSlice';
 import { showToast } from '../../ui/toast';
@@ -33,10 +32,11 @@ export function signOutUser() {
 /** Signs out of an account that the server has deleted, and erases it from this device. */
 export function closeDeletedAccount(uid) {
   return async (dispatch, getState) => {
+    // Firebase Auth signs a deleted user out by itself when it refreshes the ID token.
     if (selectUid(getState()) === uid) {
       await dispatch(signOutUser());
-      await Promise.all([dispatch(eraseUserData(uid)), dispatch(discardAllPhotos())]);
-      showToast(i18n.t('auth.accountDeleted'));
     }
+    await dispatch(eraseUserData(uid));
+    showToast(i18n.t('auth.accountDeleted'));
   };
 }

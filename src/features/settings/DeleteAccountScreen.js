@@ -25,7 +25,8 @@ export default function DeleteAccountScreen({ navigation }) {
   const { t } = useTranslation();
   const { confirmAction } = useDialogs();
   const isOnline = useIsOnline();
-  const isPremium = isPremiumUser(useSelector(selectUser), Date.now());
+  const user = useSelector(selectUser);
+  const isSubscriptionRenewing = isPremiumUser(user, Date.now()) && user.premium_renews !== false;
   const [sendDeletion, deletionStatus] = useRequest();
   const [sendExport, exportStatus] = useRequest();
 
@@ -62,7 +63,7 @@ export default function DeleteAccountScreen({ navigation }) {
 
   return (
     <Screen title={t('settings.deletion.title')} footer={footer}>
-      {isPremium && (
+      {isSubscriptionRenewing && (
         <Card role="alert">
           <AppText variant="label" color="premium">
             {t('settings.deletion.subscriptionTitle')}

@@ -8,7 +8,6 @@ import { useEffect, useEffectEvent } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { isTransientError } from '../../../core/errors';
 import Button from '../../../ui/Button';
 import ErrorNotice from '../../../ui/ErrorNotice';
 import FormField from '../../../ui/FormField';
@@ -26,7 +25,7 @@ export default function CodeStep({ codeRequest, linkCode = '', onResent, onChang
     email,
     code: linkCode,
   });
-  const [sendRequest, { isLoading, error, clearError }] = useRequest();
+  const [sendRequest, { isLoading, error, canRetry, clearError }] = useRequest();
   const code = normalizeSignInCode(useWatch({ control, name: 'code' }));
   const submitCode = handleSubmit((values) =>
     sendRequest((signal) => signInWithCode(values, signal)),
@@ -51,12 +50,14 @@ export default function CodeStep({ codeRequest, linkCode = '', onResent, onChang
       palette="teal"
       title={t('auth.code.title')}
       message={t('auth.code.message', { email })}
+      email={email}
     >
       <FormField
         control={control}
         name="code"
         label={t('auth.code.label')}
         hint={t('auth.code.hint', { minutes: SIGN_IN_CODE_LIFETIME_MINUTES })}
+        autoFocus={!linkCode}
         autoComplete="one-time-code"
         autoCapitalize="characters"
         autoCorrect={false}
@@ -64,9 +65,7 @@ export default function CodeStep({ codeRequest, linkCode = '', onResent, onChang
         onSubmitEditing={submitCode}
         style={styles.code}
       />
-      {error && (
-        <ErrorNotice error={error} onRetry={isTransientError(error) ? submitCode : undefined} />
-      )}
+      <ErrorNotice error={error} onRetry={canRetry ? submitCode : undefined} />
       <Button label={t('common.continue')} isLoading={isLoading} onPress={submitCode} />
       <ResendButton codeRequest={codeRequest} onResent={clearCode} />
       <Button variant="link" label={t('auth.code.changeEmail')} onPress={onChangeEmail} />

@@ -54,6 +54,7 @@ export default function DisplayNameStep() {
         label={t('auth.name.label')}
         hint={t('auth.name.hint')}
         characterLimit={MAX_DISPLAY_NAME_LENGTH}
+        autoFocus
         autoComplete="nickname"
         autoCapitalize="words"
         enterKeyHint="done"

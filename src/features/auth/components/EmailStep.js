@@ -22,7 +22,7 @@ export default function EmailStep({ initialEmail, hasMalformedLink }) {
   const navigation = useNavigation();
   const { appleSignIn } = useServices();
   const { control, handleSubmit } = useSchemaForm(formSchema, { email: initialEmail });
-  const [sendRequest, { isLoading, error }] = useRequest();
+  const [sendRequest, { isLoading, error, canRetry }] = useRequest();
   const submitEmail = handleSubmit(({ email }) => sendRequest(() => requestSignInMail(email)));
 
   return (
@@ -45,7 +45,7 @@ export default function EmailStep({ initialEmail, hasMalformedLink }) {
         enterKeyHint="send"
         onSubmitEditing={submitEmail}
       />
-      <ErrorNotice error={error} onRetry={submitEmail} />
+      <ErrorNotice error={error} onRetry={canRetry ? submitEmail : undefined} />
       <Button
         icon="mail-outline"
         label={t('auth.email.submit')}

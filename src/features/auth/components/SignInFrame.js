@@ -1,5 +1,5 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import AppText from '../../../ui/AppText';
 import Artwork from '../../../ui/artwork/Artwork';
 import Screen from '../../../ui/Screen';
@@ -8,11 +8,16 @@ import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 
 const PICTURE_HEIGHT_RATIO = 0.24;
 
-/** The layout of a sign-in step. The picture makes room for the keyboard. */
-export default function SignInFrame({ scene, palette, title, message, children }) {
+/**
+ * The layout of a sign-in step. The picture is hidden while the keyboard is visible.
+ *
+ * @param email an address inside `message`, which is emphasized so that the user checks it
+ */
+export default function SignInFrame({ scene, palette, title, message, email, children }) {
   const { t } = useTranslation();
   const height = useWindowDimensions().height * PICTURE_HEIGHT_RATIO;
   const isKeyboardVisible = useIsKeyboardVisible();
+  const [textBeforeEmail, textAfterEmail] = email ? message.split(email) : [message];
   return (
     <Screen title={t('common.signIn')}>
       {!isKeyboardVisible && (
@@ -22,7 +27,11 @@ export default function SignInFrame({ scene, palette, title, message, children }
         <AppText role="heading" aria-level={2} variant={isKeyboardVisible ? 'title' : 'display'}>
           {title}
         </AppText>
-        <AppText color="muted">{message}</AppText>
+        <AppText color="muted">
+          {textBeforeEmail}
+          {email && <AppText variant="label">{email}</AppText>}
+          {textAfterEmail}
+        </AppText>
       </View>
       {children}
     </Screen>

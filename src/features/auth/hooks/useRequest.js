@@ -1,18 +1,26 @@
 import { useEffect, useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
+import { isTransientError, serializeError } from '../../../core/errors';
+import { useIsOnline } from '../../../sync/hooks';
 
 /**
- * Returns `[sendRequest, { isLoading, error, clearError }]`. `sendRequest((signal) => thunk)` runs
- * one thunk at a time and resolves to whether it succeeded. Unmounting aborts `signal`.
+ * Returns `[sendRequest, { isLoading, error, canRetry, clearError }]`.
+ * `sendRequest((signal) => thunk)` runs one thunk at a time and resolves to whether it succeeded.
+ * Unmounting aborts `signal`.
  */
-export function useRequest() {
+export function useRequest({ onError } = {}) {
   const dispatch = useDispatch();
+  const isOnline = useIsOnline();
   const [isLoading, setIsLoading] = useState(false);
   const [error, setError] = useState(null);
   const controller = useRef(null);
   const clearError = () => setError(null);
 
   useEffect(() => () => controller.current?.abort(), []);
+
+  if (isOnline && error && serializeError(error).reason === 'offline') {
+    clearError();
+  }
 
   async function sendRequest(createThunk) {
     if (controller.current) {
@@ -26,6 +34,7 @@ export function useRequest() {
       return true;
     } catch (requestError) {
       setError(requestError);
+      onError?.(requestError);
       return false;
     } finally {
       controller.current = null;
@@ -33,5 +42,6 @@ export function useRequest() {
     }
   }
 
-  return [sendRequest, { isLoading, error, clearError }];
+  const canRetry = Boolean(error) && isTransientError(error);
+  return [sendRequest, { isLoading, error, canRetry, clearError }];
 }

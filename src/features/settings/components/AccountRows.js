@@ -4,10 +4,10 @@ import { ActivityIndicator } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectPendingCount } from '../../../sync/userDataSlice';
 import { useDialogs } from '../../../ui/dialogs/useDialogs';
-import ErrorNotice from '../../../ui/ErrorNotice';
 import ListGroup from '../../../ui/ListGroup';
 import ListRow from '../../../ui/ListRow';
 import { colors } from '../../../ui/theme';
+import { showErrorToast } from '../../../ui/toast';
 import { useRequest } from '../../auth/hooks/useRequest';
 import { selectSessionUser } from '../../auth/sessionSlice';
 import { signOutUser } from '../../auth/signOutActions';
@@ -29,8 +29,8 @@ export default function AccountRows() {
   const { confirmAction } = useDialogs();
   const user = useSelector(selectSessionUser);
   const pendingCount = useSelector(selectPendingCount);
-  const [sendExport, exportStatus] = useRequest();
-  const [sendSignOut, signOutStatus] = useRequest();
+  const [sendExport, exportStatus] = useRequest({ onError: showErrorToast });
+  const [sendSignOut, signOutStatus] = useRequest({ onError: showErrorToast });
 
   async function confirmSignOut() {
     const shouldSignOut =
@@ -47,34 +47,27 @@ export default function AccountRows() {
   }
 
   return (
-    <>
-      <ErrorNotice error={signOutStatus.error ?? exportStatus.error} />
-      <ListGroup>
-        <ListRow
-          icon="person-circle-outline"
-          title={t('settings.signedIn')}
-          subtitle={user?.email}
-        />
-        <RequestRow
-          icon="download-outline"
-          title={t('settings.export')}
-          subtitle={t('settings.exportSummary')}
-          isLoading={exportStatus.isLoading}
-          onPress={() => sendExport(exportAccountData)}
-        />
-        <RequestRow
-          icon="log-out-outline"
-          title={t('auth.signOut')}
-          isLoading={signOutStatus.isLoading}
-          onPress={confirmSignOut}
-        />
-        <ListRow
-          icon="trash-outline"
-          title={t('settings.deletion.title')}
-          isDestructive
-          onPress={() => navigation.navigate('DeleteAccount')}
-        />
-      </ListGroup>
-    </>
+    <ListGroup>
+      <ListRow icon="person-circle-outline" title={t('settings.signedIn')} subtitle={user?.email} />
+      <RequestRow
+        icon="download-outline"
+        title={t('settings.export')}
+        subtitle={t('settings.exportSummary')}
+        isLoading={exportStatus.isLoading}
+        onPress={() => sendExport(exportAccountData)}
+      />
+      <RequestRow
+        icon="log-out-outline"
+        title={t('auth.signOut')}
+        isLoading={signOutStatus.isLoading}
+        onPress={confirmSignOut}
+      />
+      <ListRow
+        icon="trash-outline"
+        title={t('settings.deletion.title')}
+        isDestructive
+        onPress={() => navigation.navigate('DeleteAccount')}
+      />
+    </ListGroup>
   );
 }
