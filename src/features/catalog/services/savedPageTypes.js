@@ -22,8 +22,10 @@ export const LOCATION_PAGE = {
     ...location.photos,
     ...links.map(({ show }) => show.poster_url),
   ],
-  getVersion: (manifest, savedRecord) =>
-    getTileHash(manifest, getSavedLeafId(manifest, savedRecord)),
+  getVersion(manifest, savedRecord) {
+    const leafId = getSavedLeafId(manifest, savedRecord);
+    return leafId && getTileHash(manifest, leafId);
+  },
 };
 
 export const SHOW_PAGE = {
