@@ -1,7 +1,7 @@
 import camelCase from 'lodash/camelCase';
 import uniq from 'lodash/uniq';
 
-const MAX_GENRE_COUNT = 3;
+const MAX_GENRE_COUNT = 2;
 
 // Genres and jobs are stored under TMDB's English names, which also serve as the fallback text.
 export function formatGenres(t, genres) {

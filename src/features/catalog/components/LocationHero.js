@@ -7,10 +7,10 @@ import PhotoCounter from '../../../ui/photos/PhotoCounter';
 import { usePhotoCredit } from '../../../ui/photos/usePhotoCredit';
 import { spacing } from '../../../ui/theme';
 import { useLocationCaption } from '../hooks/useLocationCaption';
+import HeroTitle from './HeroTitle';
 import LocationPicture from './LocationPicture';
 
 const HERO_HEIGHT = 330;
-const MAX_LARGE_NAME_LENGTH = 36;
 
 /** The carousel, name and caption at the top of a location's page. */
 export default function LocationHero({ location }) {
@@ -36,13 +36,7 @@ export default function LocationHero({ location }) {
   return (
     <Hero picture={picture} height={HERO_HEIGHT}>
       <View style={styles.row}>
-        <AppText
-          role="heading"
-          variant={location.name.length > MAX_LARGE_NAME_LENGTH ? 'title' : 'display'}
-          style={styles.fill}
-        >
-          {location.name}
-        </AppText>
+        <HeroTitle text={location.name} style={styles.fill} />
         <PhotoCounter index={photoIndex} photoCount={photos.length} style={styles.counter} />
       </View>
       <View style={styles.captions}>

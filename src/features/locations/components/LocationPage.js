@@ -1,18 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
-import Button from '../../../ui/Button';
-import ButtonRow from '../../../ui/ButtonRow';
 import HeroScreen from '../../../ui/HeroScreen';
 import LinksPlaceholder from '../../catalog/components/LinksPlaceholder';
 import LocationBody, { VISIBLE_LINK_COUNT } from '../../catalog/components/LocationBody';
 import LocationHero from '../../catalog/components/LocationHero';
 import ShareButton from '../../catalog/components/ShareButton';
 import { usePageNavigation } from '../../catalog/hooks/usePageNavigation';
-import { openDirections } from '../../catalog/services/openDirections';
 import LocationPosts from '../../community/components/LocationPosts';
 import FavoriteButton from '../../favorites/components/FavoriteButton';
-import AddToRouteButton from '../../routes/components/AddToRouteButton';
+import LocationActions from './LocationActions';
 import LocationMap from './LocationMap';
 import LocationSource from './LocationSource';
 import NearbyLocations from './NearbyLocations';
@@ -36,16 +33,7 @@ export default function LocationPage({ location, linksQuery }) {
           <FavoriteButton location={location} variant="floating" />
         </>
       }
-      footer={
-        <ButtonRow>
-          <Button
-            icon="navigate"
-            label={t('catalog.directions')}
-            onPress={() => openDirections(location)}
-          />
-          <AddToRouteButton location={location} />
-        </ButtonRow>
-      }
+      footer={<LocationActions location={location} />}
     >
       <LocationBody
         location={location}

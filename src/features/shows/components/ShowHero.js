@@ -5,13 +5,13 @@ import Artwork from '../../../ui/artwork/Artwork';
 import Hero from '../../../ui/Hero';
 import { spacing } from '../../../ui/theme';
 import { formatShowCaption } from '../../catalog/catalogText';
+import HeroTitle from '../../catalog/components/HeroTitle';
 import LocationPicture from '../../catalog/components/LocationPicture';
 import ShowPoster from '../../catalog/components/ShowPoster';
 import { formatGenres } from '../showText';
 
 const HERO_HEIGHT = 320;
 const POSTER_WIDTH = 104;
-const MAX_LARGE_TITLE_LENGTH = 24;
 
 function Backdrop({ show, linksQuery: { data: links, error } }) {
   if (links?.length > 0) {
@@ -28,15 +28,13 @@ export default function ShowHero({ show, linksQuery }) {
       <View style={styles.row}>
         <ShowPoster show={show} width={POSTER_WIDTH} />
         <View style={styles.text}>
-          <AppText
-            role="heading"
-            variant={show.title.length > MAX_LARGE_TITLE_LENGTH ? 'title' : 'display'}
-          >
-            {show.title}
+          <HeroTitle text={show.title} inset={POSTER_WIDTH + spacing.lg} />
+          <AppText variant="secondary" color="body">
+            {formatShowCaption(t, show)}
           </AppText>
-          <AppText variant="secondary">
-            {[formatShowCaption(t, show), formatGenres(t, show.genres)].filter(Boolean).join(' · ')}
-          </AppText>
+          {show.genres.length > 0 && (
+            <AppText variant="secondary">{formatGenres(t, show.genres)}</AppText>
+          )}
         </View>
       </View>
     </Hero>

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import HorizontalList from '../../../ui/HorizontalList';
 import Section from '../../../ui/Section';
-import { sizes, spacing } from '../../../ui/theme';
+import { useContentWidth } from '../../../ui/useContentWidth';
 import LinksPlaceholder from '../../catalog/components/LinksPlaceholder';
 import LocationCard from '../../catalog/components/LocationCard';
 import SceneNote from '../../catalog/components/SceneNote';
@@ -18,7 +17,7 @@ export default function ShowLocations({ show, linksQuery }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { openLocation } = usePageNavigation();
-  const fullWidth = Math.min(useSafeAreaFrame().width, sizes.maxContentWidth) - 2 * spacing.gutter;
+  const fullWidth = useContentWidth();
   const isSingle = show.location_count === 1;
   return (
     <Section
