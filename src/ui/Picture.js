@@ -36,7 +36,7 @@ export default function Picture({
             onLoad?.(url);
           }}
           onError={() => setFailure({ url, isOnline })}
-          style={StyleSheet.absoluteFill}
+          style={[StyleSheet.absoluteFill, loadedUrl !== url && styles.pending]}
         />
       )}
     </View>
@@ -44,5 +44,7 @@ export default function Picture({
 }
 
 const styles = StyleSheet.create({
+  // A browser draws its broken-image icon before onError has removed the image.
+  pending: { opacity: 0 },
   frame: { overflow: 'hidden', backgroundColor: colors.card },
 });

@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { useRecords } from '../../sync/hooks';
-import { getLocationLinksSpec } from '../catalog/catalogSpecs';
 import PageState from '../catalog/components/PageState';
-import { usePageRecord } from '../catalog/hooks/usePageRecord';
+import { usePageQueries } from '../catalog/hooks/usePageQueries';
 import { selectSavedLocations } from '../catalog/savedPages';
 import { LOCATION_PAGE } from '../catalog/services/savedPageTypes';
 import LocationPage from './components/LocationPage';
@@ -11,8 +9,7 @@ import LocationPage from './components/LocationPage';
 export default function LocationScreen({ route }) {
   const { locationId } = route.params;
   const { t } = useTranslation();
-  const query = usePageRecord(LOCATION_PAGE, locationId);
-  const linksQuery = useRecords(getLocationLinksSpec(locationId));
+  const { query, linksQuery } = usePageQueries(LOCATION_PAGE, locationId);
   const savedName = useSelector((state) => selectSavedLocations(state)[locationId]?.name);
 
   // The rules let a curator read a location in any state.

@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { useRecords } from '../../sync/hooks';
-import { getShowLinksSpec } from '../catalog/catalogSpecs';
 import PageState from '../catalog/components/PageState';
-import { usePageRecord } from '../catalog/hooks/usePageRecord';
+import { usePageQueries } from '../catalog/hooks/usePageQueries';
 import { selectSavedShows } from '../catalog/savedPages';
 import { SHOW_PAGE } from '../catalog/services/savedPageTypes';
 import ShowPage from './components/ShowPage';
@@ -11,8 +9,7 @@ import ShowPage from './components/ShowPage';
 export default function ShowScreen({ route }) {
   const { showId } = route.params;
   const { t } = useTranslation();
-  const query = usePageRecord(SHOW_PAGE, showId);
-  const linksQuery = useRecords(getShowLinksSpec(showId));
+  const { query, linksQuery } = usePageQueries(SHOW_PAGE, showId);
   const savedTitle = useSelector((state) => selectSavedShows(state)[showId]?.title);
   return query.data ? (
     <ShowPage key={showId} show={query.data} linksQuery={linksQuery} />

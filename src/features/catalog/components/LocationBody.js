@@ -1,6 +1,7 @@
 import upperFirst from 'lodash/upperFirst';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../../ui/AppText';
+import DeferredContent from '../../../ui/DeferredContent';
 import Notice from '../../../ui/Notice';
 import Section from '../../../ui/Section';
 import FunFacts from './FunFacts';
@@ -41,8 +42,10 @@ export default function LocationBody({
             )) ?? linksPlaceholder}
         </Section>
       )}
-      <TouristInfo touristInfo={location.tourist_info} />
-      <FunFacts facts={location.fun_facts} />
+      <DeferredContent>
+        <TouristInfo touristInfo={location.tourist_info} />
+        <FunFacts facts={location.fun_facts} />
+      </DeferredContent>
     </>
   );
 }

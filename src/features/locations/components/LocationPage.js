@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import DeferredContent from '../../../ui/DeferredContent';
 import HeroScreen from '../../../ui/HeroScreen';
 import LinksPlaceholder from '../../catalog/components/LinksPlaceholder';
 import LocationBody, { VISIBLE_LINK_COUNT } from '../../catalog/components/LocationBody';
@@ -14,12 +15,10 @@ import LocationMap from './LocationMap';
 import LocationSource from './LocationSource';
 import NearbyLocations from './NearbyLocations';
 
-export default function LocationPage({ location, linksQuery }) {
+function LocationPage({ location, linksQuery }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { openShow } = usePageNavigation();
-  // The map and the lists below it are left out of the first frame.
-  const hasLowerSections = useDeferredValue(true, false);
   return (
     <HeroScreen
       title={location.name}
@@ -47,14 +46,14 @@ export default function LocationPage({ location, linksQuery }) {
         onShowPress={openShow}
         onSeeAllShows={() => navigation.push('LocationShows', { locationId: location.id })}
       />
-      {hasLowerSections && (
-        <>
-          <LocationMap location={location} />
-          <LocationPosts location={location} />
-          <NearbyLocations location={location} />
-          <LocationSource location={location} />
-        </>
-      )}
+      <DeferredContent>
+        <LocationMap location={location} />
+        <LocationPosts location={location} />
+        <NearbyLocations location={location} />
+        <LocationSource location={location} />
+      </DeferredContent>
     </HeroScreen>
   );
 }
+
+export default memo(LocationPage);

@@ -1,7 +1,9 @@
 import { localizeShow } from '@setward/domain/showDetails';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../../ui/AppText';
 import ButtonRow from '../../../ui/ButtonRow';
+import DeferredContent from '../../../ui/DeferredContent';
 import HeroScreen from '../../../ui/HeroScreen';
 import Notice from '../../../ui/Notice';
 import ShareButton from '../../catalog/components/ShareButton';
@@ -12,7 +14,7 @@ import ShowHero from './ShowHero';
 import ShowLocations from './ShowLocations';
 import ShowOnMapButton from './ShowOnMapButton';
 
-export default function ShowPage({ show, linksQuery }) {
+function ShowPage({ show, linksQuery }) {
   const { t, i18n } = useTranslation();
   const localizedShow = localizeShow(show, i18n.language);
   const { title, overview } = localizedShow;
@@ -31,14 +33,16 @@ export default function ShowPage({ show, linksQuery }) {
       </ButtonRow>
       {Boolean(overview) && <AppText selectable>{overview}</AppText>}
       {hasLocations ? (
-        <>
-          <FilmingData show={show} links={linksQuery.data} />
-          <ShowLocations show={show} linksQuery={linksQuery} />
-        </>
+        <FilmingData show={show} links={linksQuery.data} />
       ) : (
         <Notice message={t('shows.noLocations')} />
       )}
-      <ShowCredits show={show} />
+      <DeferredContent>
+        {hasLocations && <ShowLocations show={show} linksQuery={linksQuery} />}
+        <ShowCredits show={show} />
+      </DeferredContent>
     </HeroScreen>
   );
 }
+
+export default memo(ShowPage);
