@@ -77,10 +77,17 @@ test('Location detail has every section, and its actions work', async ({ app, pa
     'From travelers',
   ]);
 
-  await getButton(page, 'Open photo 1 of 3').tap();
+  await getButton(page, 'Open photo 2 of 3').tap();
   const viewer = page.getByRole('dialog', { name: 'Photos' });
+  await expect(viewer.getByAltText('Photo 2 of 3')).toBeInViewport({ ratio: 0.99 });
   await getButton(viewer, 'Next photo').tap();
-  await expectVisibleTexts(viewer, ['2 / 3', 'Photo: Setward']);
+  await expectVisibleTexts(viewer, ['3 / 3', 'Photo: Setward']);
+  const photo = viewer.getByAltText('Photo 3 of 3');
+  await expect(photo).toBeInViewport({ ratio: 0.99 });
+  await photo.dblclick();
+  await expect
+    .poll(async () => (await photo.boundingBox()).width)
+    .toBeGreaterThan(2 * page.viewportSize().width);
   await getButton(viewer, 'Close').tap();
 
   await getButton(page, 'Directions').tap();
@@ -116,7 +123,8 @@ test('Show detail displays the reply of TMDB, and its cache once TMDB fails', as
   const link = { ...film, scene_note: 'The crew lands here.' };
   await publishRemoteLocation({ name: `Cove ${film.tmdb_id}`, country_code: 'FR', shows: [link] });
   const expectedTexts = [
-    'Movie · 2003 · Crime',
+    'Movie · 2003',
+    'Crime',
     'A heist.',
     'France',
     link.scene_note,

@@ -20,6 +20,12 @@ function scrollToSection(page, name) {
   }, HEADER_HEIGHT);
 }
 
+/** Captures content that is outside the app's frame: a modal, or a page of the server. */
+function captureWindow(page, name) {
+  const path = `${ROOT_DIRECTORY}screenshots/${name}.${test.info().project.name}.png`;
+  return page.screenshot({ path, animations: 'disabled' });
+}
+
 test('location detail', async ({ app, page, t, captureScreen }) => {
   await page.goto(TOWER_BRIDGE_PATH);
   await expect(page.getByText(t('locations.nearby'))).toBeVisible();
@@ -27,7 +33,7 @@ test('location detail', async ({ app, page, t, captureScreen }) => {
   await captureScreen('location');
   await page.getByRole('button', { name: t('photos.open', { position: 1, total: 3 }) }).tap();
   await expect(page.getByRole('button', { name: t('photos.next') })).toBeVisible();
-  await captureScreen('location-photo');
+  await captureWindow(page, 'location-photo');
   await page.getByRole('button', { name: t('common.close'), exact: true }).tap();
   await scrollToSection(page, t('locations.planVisit'));
   await captureScreen('location-visit');
@@ -86,13 +92,18 @@ test('imported records', async ({ page, t, captureScreen }) => {
   await captureScreen('show-many-locations');
 });
 
-test('link pages', async ({ page }, { project }) => {
+test('loading', async ({ page, captureScreen }) => {
+  await page.route(/google\.firestore/, () => {});
+  await page.goto(TOWER_BRIDGE_PATH);
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen('location-loading');
+});
+
+test('link pages', async ({ page }) => {
   const paths = { location: TOWER_BRIDGE_PATH, show: SERIES_PATH, unavailable: '/shows/missing' };
   for (const [name, path] of Object.entries(paths)) {
     await page.goto(`${connectToStack().addresses.functionsUrl}/openLink${path}`);
     await expect(page.getByRole('link')).toBeInViewport();
-    await page.screenshot({
-      path: `${ROOT_DIRECTORY}screenshots/link-${name}.${project.name}.png`,
-    });
+    await captureWindow(page, `link-${name}`);
   }
 });
