@@ -1,6 +1,8 @@
 import { resolveMemoryUrl } from '../../dev/fakeMedia/resolveMemoryUrl.js';
 import { connectToStack } from '../../dev/stack/connectToStack.js';
 
+export const UPLOAD_URL_PATTERN = /\/media\/files\/.*X-Amz-Signature=/;
+
 function drawSunset({ width, height, hue }) {
   const canvas = Object.assign(document.createElement('canvas'), { width, height });
   const context = canvas.getContext('2d');
