@@ -30,7 +30,7 @@ const DETAIL_STYLES = [
   { layer: 'cityRiver', stroke: mapColors.water, widthMeters: 140, minZoom: 10 },
   { layer: 'districtBorder', stroke: mapColors.road, width: 1, dash: [4, 3], minZoom: 10 },
   { layer: 'transit', stroke: mapColors.transit, width: 1, minZoom: 10 },
-  { layer: 'road', stroke: mapColors.highway, widthMeters: 30, minZoom: 10 },
+  { layer: 'road', stroke: mapColors.highway, widthMeters: 22, minZoom: 10 },
   { layer: 'stateBorder', stroke: mapColors.highway, width: 0.8, minZoom: 3, maxZoom: 9 },
   { layer: 'countryBorder', stroke: mapColors.boundary, width: 0.8, maxZoom: 10 },
 ];

@@ -6,6 +6,7 @@ import { test as base, expect } from './fixtures.js';
 
 // Tower Bridge, St Paul's Cathedral, Big Ben and King's Cross Station.
 const FAVORITE_IDS = ['Q83125', 'Q173882', 'Q41225', 'Q219867'].map(getLocationId);
+const BACKEND_ERROR = { code: 'unavailable', message: 'Simulated failure' };
 const MIDLANDS_POSITION = { lat: 52.41, lng: -1.51 };
 // The dev server builds the basemap's source files on its first request.
 const BASEMAP_TIMEOUT_MS = 120_000;
@@ -33,6 +34,10 @@ test('browsing', async ({ page, t, map, captureMap, locateUser }) => {
 
   await locateUser();
   await captureMap('map-city');
+
+  await map.strip.evaluate((strip) => strip.scrollBy({ left: strip.clientWidth }));
+  await expect(map.getMarker('Millennium Bridge')).toBeVisible();
+  await captureMap('map-strip-swiped');
 
   await page.getByTestId('open-pin-list').tap();
   await expect(page.getByRole('dialog').getByText('Tower Bridge')).toBeAttached();
@@ -82,7 +87,27 @@ test('favorites', async ({ app, page, t, map, captureMap }) => {
   await captureMap('map-favorites');
 });
 
-test('offline and error', async ({ app, page, t, map, captureMap, captureScreen, locateUser }) => {
+test('loading and error', async ({ app, page, t, captureMap }) => {
+  await page.goto('/me');
+  await page.evaluate(() => {
+    const { promise, reject } = Promise.withResolvers();
+    window.setwardDev.services.backend.getRecord = () => promise;
+    window.rejectReads = reject;
+  });
+  await page.getByRole('tab', { name: t('map.tab') }).tap();
+  await expect(page.locator('.leaflet-tile').first()).toBeAttached();
+  await captureMap('map-loading');
+
+  await page.evaluate((error) => window.rejectReads(error), BACKEND_ERROR);
+  await expect(page.getByRole('button', { name: t('common.retry') })).toBeVisible();
+  await captureMap('map-error');
+
+  await app.setOffline(true);
+  await expect(page.getByText(t('map.offlineArea'))).toBeVisible();
+  await captureMap('map-offline-uncached');
+});
+
+test('offline', async ({ app, page, t, map, captureMap, captureScreen, locateUser }) => {
   await page.goto('/map');
   await expect(map.strip).toBeVisible();
   await locateUser();
@@ -95,10 +120,9 @@ test('offline and error', async ({ app, page, t, map, captureMap, captureScreen,
   await expect(map.getResult('Tower Bridge')).toBeVisible();
   await captureScreen('search-offline');
 
-  await page.evaluate(() => {
-    window.setwardDev.services.backend.getRecords = () =>
-      Promise.reject(Object.assign(new Error('Simulated failure'), { code: 'unavailable' }));
-  });
+  await page.evaluate((error) => {
+    window.setwardDev.services.backend.getRecords = () => Promise.reject(error);
+  }, BACKEND_ERROR);
   await app.setOffline(false);
   await expect(map.results.getByRole('button', { name: t('common.retry') })).toBeVisible();
   await captureScreen('search-error');

@@ -19,10 +19,9 @@ export function createMapDriver(page) {
   }
 
   function getResult(title) {
-    return results
-      .getByRole('button')
-      .filter({ has: page.getByText(title, { exact: true }) })
-      .first();
+    // A row's caption, its second line, can be the name of a city.
+    const titleLine = page.getByText(title, { exact: true }).and(page.locator(':first-child'));
+    return results.getByRole('button').filter({ has: titleLine }).first();
   }
 
   return {
