@@ -10,6 +10,7 @@ import {
   createPositionMarker,
   createSelectedPinMarker,
 } from '../../../ui/map/markers';
+import { useDeferredSelector } from '../../../ui/useDeferredSelector';
 import LocationPicture from '../../catalog/components/LocationPicture';
 import { selectFavoriteIds } from '../../favorites/favoriteSelectors';
 import { selectMapState } from '../mapSlice';
@@ -21,7 +22,7 @@ export function useMapMarkers({ clusters, show }, { openPin, openCluster }, zoom
   const { formatNumber } = useFormatters();
   const { mediaTypes, selectedPin } = useSelector(selectMapState);
   const position = useSelector(selectPosition);
-  const favoriteIds = useSelector(selectFavoriteIds);
+  const favoriteIds = useDeferredSelector(selectFavoriteIds);
   const favoriteIdSet = useMemo(() => new Set(favoriteIds), [favoriteIds]);
 
   const locationMarkers = useMemo(() => {
