@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { isPremiumUser, MAX_MEMBER_ROUTES } from '@setward/domain/plans';
+import { MAX_MEMBER_ROUTES } from '@setward/domain/plans';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { useFormatters } from '../../../i18n/useFormatters';
 import ListGroup from '../../../ui/ListGroup';
 import ListRow from '../../../ui/ListRow';
 import { selectAreAlertsEnabled } from '../../alerts/alertSelectors';
-import { selectIsCurator, selectProfile, selectUser } from '../../auth/accountSelectors';
+import { selectIsCurator, selectProfile } from '../../auth/accountSelectors';
 import { selectSavedJourneys } from '../../journeys/journeySelectors';
+import { selectIsPremium } from '../../premium/premiumSelectors';
 import { selectRoutes } from '../../routes/routeSelectors';
 
 export default function AccountLinks() {
@@ -18,7 +19,7 @@ export default function AccountLinks() {
   const journeyCount = useSelector((state) => selectSavedJourneys(state).length);
   const postCount = useSelector((state) => selectProfile(state)?.post_count ?? 0);
   const areAlertsEnabled = useSelector(selectAreAlertsEnabled);
-  const isPremium = useSelector((state) => isPremiumUser(selectUser(state), Date.now()));
+  const isPremium = useSelector(selectIsPremium);
   const isCurator = useSelector(selectIsCurator);
   return (
     <ListGroup>
