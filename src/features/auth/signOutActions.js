@@ -2,6 +2,7 @@ import { signOut } from 'firebase/auth';
 import { applyTimeout } from '../../core/applyTimeout';
 import { navigateTo } from '../../core/navigation';
 import { i18n } from '../../i18n/i18n';
+import { discardAllPhotos } from '../../media/photoActions';
 import { eraseUserData } from '../../sync/eraseUserData';
 import { selectUid } from '../../sync/userDataSlice';
 import { showToast } from '../../ui/toast';
@@ -36,7 +37,7 @@ export function closeDeletedAccount(uid) {
     if (selectUid(getState()) === uid) {
       await dispatch(signOutUser());
     }
-    await dispatch(eraseUserData(uid));
+    await Promise.all([dispatch(eraseUserData(uid)), dispatch(discardAllPhotos())]);
     showToast(i18n.t('auth.accountDeleted'));
   };
 }
