@@ -51,7 +51,7 @@ export default function RouteStop({ stop, moveItems, onPress, onRemove }) {
           <StopNumber number={stop.number} />
           <LocationPicture location={stop} style={[styles.picture, status && styles.dimmed]} />
           <View style={styles.text}>
-            <AppText variant="label" numberOfLines={2}>
+            <AppText variant="label" numberOfLines={3}>
               {name}
             </AppText>
             {Boolean(status ?? caption) && (
