@@ -24,7 +24,8 @@ const HASH_LENGTH = 8;
 
 export class LeafOverflowError extends Error {}
 
-function createPinGroup(pin, level) {
+// Only leaves hold revisions, so that a story edit invalidates no branch.
+function createPinGroup({ revision, ...pin }, level) {
   const lat = Math.round(pin.lat * GROUP_UNITS_PER_DEGREE);
   const lng = Math.round(pin.lng * GROUP_UNITS_PER_DEGREE);
   return {

@@ -1,5 +1,7 @@
-// A payload is the JSON of [sharedValues, pinRows, groupRows]. Rows refer to values that repeat
-// within a tile (cities, titles, photo URL prefixes) by their index in sharedValues.
+// A payload is the JSON of [sharedValues, pinRows, groupRows, revisionRows]. Rows refer to values that
+// repeat within a tile (cities, titles, photo URL prefixes) by their index in sharedValues.
+// A revision row is [pinIndex, revision]. It makes an edit that no pin field shows, such as a story,
+// change the tile's hash, which is the app's signal to reload that location.
 
 // Groups hold integer coordinates, so that their sums do not depend on the order of addition.
 export const GROUP_UNITS_PER_DEGREE = 100_000;
@@ -44,7 +46,8 @@ export function encodeTilePayload({ pins, groups }) {
     group.lngSum - group.west * group.count,
   ]);
   const sharedValues = [...indexesByJson.keys()].map((json) => JSON.parse(json));
-  return JSON.stringify([sharedValues, pinRows, groupRows]);
+  const revisionRows = pins.flatMap(({ revision }, index) => (revision ? [[index, revision]] : []));
+  return JSON.stringify([sharedValues, pinRows, groupRows, revisionRows]);
 }
 
 // Rows are read by index: array destructuring allocates an iterator per row in an interpreter.
@@ -89,9 +92,13 @@ function decodeGroup(row, sharedValues) {
 
 /** The inverse of encodeTilePayload. */
 export function decodeTilePayload(payload) {
-  const [sharedValues, pinRows, groupRows] = JSON.parse(payload);
+  const [sharedValues, pinRows, groupRows, revisionRows] = JSON.parse(payload);
+  const revisions = new Map(revisionRows);
   return {
-    pins: pinRows.map((row) => decodePin(row, sharedValues)),
+    pins: pinRows.map((row, index) => ({
+      ...decodePin(row, sharedValues),
+      revision: revisions.get(index),
+    })),
     groups: groupRows.map((row) => decodeGroup(row, sharedValues)),
   };
 }
@@ -113,6 +120,9 @@ function convertGroupToDegrees({ media_types, count, south, west, north, east, l
 
 /** Returns a tile's location summaries, and its groups of locations that are only counted. */
 export function decodeTile(record) {
-  const { pins, groups } = record ? decodeTilePayload(record.payload) : { pins: [], groups: [] };
-  return { pins, groups: groups.map(convertGroupToDegrees) };
+  const [sharedValues, pinRows, groupRows] = record ? JSON.parse(record.payload) : [[], [], []];
+  return {
+    pins: pinRows.map((row) => decodePin(row, sharedValues)),
+    groups: groupRows.map((row) => convertGroupToDegrees(decodeGroup(row, sharedValues))),
+  };
 }

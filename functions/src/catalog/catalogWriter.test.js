@@ -105,6 +105,28 @@ test('rejects a stale save and accepts a retried one', async () => {
   assert.equal((await saveEdit(services, saved, { story: 'Second' })).story, 'Second');
 });
 
+test('changes the leaf hash on each edit of a story or a scene note', async () => {
+  const services = createTestServices();
+  const input = { ...BASILICA, shows: [AMELIE] };
+  let [location] = await publishLocations(services, [input]);
+  const edits = [
+    () => publishLocations(services, [{ ...input, story: 'Imported' }]),
+    () => publishLocations(services, [{ ...input, shows: [{ ...AMELIE, scene_note: 'Steps' }] }]),
+    () => saveEdit(services, location, {}, [AMELIE]),
+    () => saveEdit(services, location, { story: 'Edited' }, [AMELIE]),
+    () => publishLocations(services, [{ ...BASILICA, name: 'Neighbor' }]),
+  ];
+  const readLeafHash = async () => (await services.db.doc('map_tiles/q').get()).get('hash');
+  const hashes = new Set([await readLeafHash()]);
+  for (const applyEdit of edits) {
+    await applyEdit();
+    location = toRecord(await services.db.doc(`locations/${location.id}`).get());
+    hashes.add(await readLeafHash());
+  }
+  assert.equal(hashes.size, edits.length + 1);
+  assert.equal(await rebuildCatalog(services), 0);
+});
+
 test('rejects a link to an unknown show_id and writes nothing', async () => {
   const services = createTestServices();
   const input = { locationId: 'L1', fields: BASILICA, links: [{ show_id: 'S1' }], curatorId };

@@ -11,7 +11,12 @@ import {
   isLinkRemoved,
 } from './curatorRemovals.js';
 import { runCatalogTransaction } from './runCatalogTransaction.js';
-import { fillEmptyFields, resolveLinks, setLocationFields } from './sourceRecords.js';
+import {
+  fillEmptyFields,
+  getNextRevision,
+  resolveLinks,
+  setLocationFields,
+} from './sourceRecords.js';
 
 // Locations plus links per transaction. With their shows, tiles and index entries, this stays well
 // under Firestore's 10 MiB.
@@ -48,6 +53,9 @@ function mergeLocation(stored, fields, shouldPublish) {
     return { ...fields, state: shouldPublish ? 'published' : 'draft' };
   }
   let location = fillEmptyFields(stored, fields, getFillableLocationPaths(stored));
+  if (location !== stored) {
+    location = { ...location, revision: getNextRevision(stored) };
+  }
   if (location.photos.length > stored.photos.length) {
     location = { ...location, photo_credits: fields.photo_credits };
   }
@@ -74,8 +82,8 @@ async function importLinks(catalog, inputs, nowMs) {
       catalog.links.set(link.id, merged);
       // A new version makes an open editor, whose link list is now stale, report a conflict.
       const { before, after } = catalog.locations.getEntry(link.location_id);
-      if (before === after) {
-        setLocationFields(catalog, link.location_id, {}, nowMs);
+      if (before && before.revision === after.revision) {
+        setLocationFields(catalog, link.location_id, { revision: getNextRevision(before) }, nowMs);
       }
     }
   }

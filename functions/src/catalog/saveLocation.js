@@ -7,7 +7,7 @@ import omit from 'lodash/omit.js';
 import { assertLocationVersion } from './assertLocationVersion.js';
 import { getCuratorRemovals } from './curatorRemovals.js';
 import { runCatalogTransaction } from './runCatalogTransaction.js';
-import { loadLocation, resolveLinks, setLocationFields } from './sourceRecords.js';
+import { getNextRevision, loadLocation, resolveLinks, setLocationFields } from './sourceRecords.js';
 
 const VERSION_FIELDS = ['updated_at', 'updated_by', 'revision'];
 
@@ -49,7 +49,7 @@ export async function saveLocation({ db, getNowMs }, input) {
     const auditFields = {
       created_by: stored ? stored.created_by : curatorId,
       updated_by: curatorId,
-      revision: (stored?.revision ?? 0) + 1,
+      revision: getNextRevision(stored),
       curator_removals: getCuratorRemovals(
         { location: stored, links: storedLinks },
         { location: fields, links },

@@ -72,6 +72,11 @@ export async function loadShows(catalog, showIds) {
   return shows;
 }
 
+/** `revision` counts the content changes of a location. One that was only imported has none. */
+export function getNextRevision(stored) {
+  return (stored?.revision ?? 0) + 1;
+}
+
 /** Creates or updates a loaded location. `updated_at` is its version, so it always increases. */
 export function setLocationFields(catalog, locationId, fields, nowMs) {
   const stored = catalog.locations.get(locationId);

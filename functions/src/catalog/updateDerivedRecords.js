@@ -134,7 +134,9 @@ async function updateShows(catalog) {
 }
 
 function getPin(location) {
-  return location?.state === 'published' ? toLocationSummary(location) : null;
+  return location?.state === 'published'
+    ? { ...toLocationSummary(location), revision: location.revision }
+    : null;
 }
 
 async function updateMapTiles(catalog) {
