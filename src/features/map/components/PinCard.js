@@ -90,22 +90,24 @@ function PinCard({ pin, onHeightChange, onClose }) {
       handleComponent={null}
       onClose={onClose}
     >
-      <BottomSheetView
-        testID="pin-card"
-        onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
-        style={styles.card}
-      >
-        <CloseHandle />
-        <PinSummary pin={pin} />
-        <View style={styles.actions}>
-          <Button
-            icon="navigate"
-            label={t('catalog.directions')}
-            onPress={() => openDirections(pin)}
-            style={styles.mainAction}
-          />
-          <FavoriteButton location={pin} variant="filled" />
-          <AddToRouteButton location={pin} isCompact />
+      <BottomSheetView>
+        <View
+          testID="pin-card"
+          onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
+          style={styles.card}
+        >
+          <CloseHandle />
+          <PinSummary pin={pin} />
+          <View style={styles.actions}>
+            <Button
+              icon="navigate"
+              label={t('catalog.directions')}
+              onPress={() => openDirections(pin)}
+              style={styles.mainAction}
+            />
+            <FavoriteButton location={pin} variant="filled" />
+            <AddToRouteButton location={pin} isCompact />
+          </View>
         </View>
       </BottomSheetView>
     </BottomSheet>
