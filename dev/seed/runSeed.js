@@ -1,6 +1,7 @@
 import { connectToStack } from '../stack/connectToStack.js';
 import { TEST_LOGINS } from '../testLogins.js';
 import { createAccount } from './createAccount.js';
+import { seedAdmin } from './seedAdmin.js';
 import { seedCatalog } from './seedCatalog.js';
 import { seedCommunity } from './seedCommunity.js';
 import { seedPlans } from './seedPlans.js';
@@ -15,3 +16,4 @@ await Promise.all([
   ),
 ]);
 await Promise.all([seedSavedItems(services), seedPlans(services), seedCommunity(services)]);
+await seedAdmin(services);
