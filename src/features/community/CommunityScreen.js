@@ -8,8 +8,9 @@ import EmptyState from '../../ui/EmptyState';
 import IconButton from '../../ui/IconButton';
 import Screen from '../../ui/Screen';
 import SegmentedControl from '../../ui/SegmentedControl';
-import { colors, radii, spacing } from '../../ui/theme';
+import { spacing } from '../../ui/theme';
 import { selectDrafts, selectFollowedIds } from './communitySelectors';
+import ComposeButton from './components/ComposeButton';
 import FeedList from './components/FeedList';
 import FollowingFeed from './components/FollowingFeed';
 import { useFeed } from './hooks/useFeed';
@@ -29,7 +30,12 @@ function RecentFeed({ onCompose }) {
       onAction={onCompose}
     />
   );
-  return <FeedList feed={feed} emptyState={emptyState} />;
+  return (
+    <>
+      <FeedList feed={feed} emptyState={emptyState} />
+      <ComposeButton onPress={onCompose} />
+    </>
+  );
 }
 
 export default function CommunityScreen({ navigation, route }) {
@@ -70,30 +76,14 @@ export default function CommunityScreen({ navigation, route }) {
         style={styles.feeds}
       />
       {feedName === 'following' ? (
-        <FollowingFeed key={uid} uid={uid} />
+        <FollowingFeed key={uid} uid={uid} onCompose={composePost} />
       ) : (
         <RecentFeed onCompose={composePost} />
       )}
-      <IconButton
-        icon="create-outline"
-        label={t('community.compose.title')}
-        onPress={composePost}
-        style={styles.compose}
-      />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   feeds: { marginHorizontal: spacing.gutter, marginBottom: spacing.md },
-  compose: {
-    position: 'absolute',
-    right: spacing.gutter,
-    bottom: spacing.gutter,
-    width: 56,
-    height: 56,
-    borderRadius: radii.round,
-    backgroundColor: colors.primary,
-    boxShadow: `0 4px 12px ${colors.scrim}`,
-  },
 });

@@ -82,3 +82,15 @@ test('Compose disables Publish for a suspended member and gives the reason', asy
   expect(screen.getByText(/suspended your account/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
 });
+
+test('MyPosts tells the author that a post is hidden, and Undo cancels its deletion', async () => {
+  const posts = [createPostRecord(1, TEST_UID, { state: 'hidden' })];
+  const { backend } = await openScreen('MyPosts', undefined, { posts });
+  await pressButton('Post options');
+  await pressButton('Delete post');
+  expect(screen.queryByText('Post 1')).toBeNull();
+  await pressButton('Undo');
+  await advanceTime(10_000);
+  expect(screen.getByText(/Hidden after reports/)).toBeOnTheScreen();
+  expect(backend.findRecords({ collection: 'posts' })).toEqual(posts);
+});

@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useDispatch } from 'react-redux';
-import { navigateToTab } from '../../core/navigation';
 import { usePagedRecords } from '../../sync/hooks';
 import EmptyState from '../../ui/EmptyState';
 import QueryState from '../../ui/QueryState';
@@ -16,7 +14,6 @@ import { useProfile } from './hooks/useProfile';
 
 export default function FollowListScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
   const { profileId, relation } = route.params;
   const { data: profile } = useProfile(profileId);
   const query = usePagedRecords(getFollowsSpec(profileId, relation));
@@ -47,7 +44,7 @@ export default function FollowListScreen({ navigation, route }) {
               palette="teal"
               message={t(`community.follow.empty.${relation}`)}
               actionLabel={t('community.follow.explore')}
-              onAction={() => dispatch(navigateToTab('Community', { feed: 'recent' }))}
+              onAction={() => navigation.navigate('People')}
             />
           }
         />

@@ -17,7 +17,7 @@ import { useProfile } from './hooks/useProfile';
 import { useReport } from './hooks/useReport';
 import { getAuthorFilters } from './services/feedFilters';
 
-export default function ProfileScreen({ route }) {
+export default function ProfileScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { profileId } = route.params;
   const { showMenu } = useDialogs();
@@ -52,7 +52,14 @@ export default function ProfileScreen({ route }) {
   return (
     <Screen title={t('community.profile.title')} actions={menuButton} isScrollable={false}>
       {profile === undefined && <QueryState query={query} />}
-      {profile === null && <EmptyState scene="desert" message={t('community.profile.missing')} />}
+      {profile === null && (
+        <EmptyState
+          scene="desert"
+          message={t('community.profile.missing')}
+          actionLabel={t('community.follow.explore')}
+          onAction={() => navigation.replace('People')}
+        />
+      )}
       {profile && (
         <FeedList
           feed={feed}

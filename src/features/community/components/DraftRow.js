@@ -37,8 +37,7 @@ export default function DraftRow({ draft }) {
         />
       }
       title={draft.text.trim() || t('community.draft.untitled')}
-      caption={`${t(`community.kind.${draft.kind}`)} · ${formatTimeAgo(draft.updated_at)}`}
-      numberOfLines={1}
+      caption={formatTimeAgo(draft.updated_at)}
       action={
         !progress && (
           <IconButton

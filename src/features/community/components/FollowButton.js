@@ -1,8 +1,11 @@
 import { MAX_FOLLOWING_COUNT } from '@setward/domain/community';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectUid } from '../../../sync/userDataSlice';
 import Button from '../../../ui/Button';
+import IconButton from '../../../ui/IconButton';
+import { sizes } from '../../../ui/theme';
 import { showToast } from '../../../ui/toast';
 import { requireAccount } from '../../auth/requireAccount';
 import { followProfile, unblockProfile, unfollowProfile } from '../communityCommands';
@@ -10,13 +13,15 @@ import { selectBlockedIds, selectFollowedIds } from '../communitySelectors';
 import { useIsBlockedBy } from '../hooks/useIsBlockedBy';
 
 /** Follow, Unfollow or Unblock, as the user's relation to the profile allows. */
-export default function FollowButton({ profileId, style }) {
+export default function FollowButton({ profileId, isCompact = false }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const uid = useSelector(selectUid);
   const followedIds = useSelector(selectFollowedIds);
   const isBlocked = useSelector(selectBlockedIds).includes(profileId);
   const isBlockedBy = useIsBlockedBy(profileId);
+  const isFollowed = followedIds.includes(profileId) && !isBlockedBy;
+  const style = isCompact && styles.compact;
 
   function handleFollow() {
     if (followedIds.length >= MAX_FOLLOWING_COUNT) {
@@ -29,7 +34,18 @@ export default function FollowButton({ profileId, style }) {
   if (uid === profileId) {
     return null;
   }
-  if (isBlocked || (followedIds.includes(profileId) && !isBlockedBy)) {
+  if (isFollowed && isCompact) {
+    return (
+      <IconButton
+        variant="filled"
+        icon="checkmark"
+        label={t('community.follow.unfollow')}
+        onPress={() => dispatch(unfollowProfile(profileId))}
+        style={style}
+      />
+    );
+  }
+  if (isBlocked || isFollowed) {
     return (
       <Button
         variant="secondary"
@@ -48,3 +64,13 @@ export default function FollowButton({ profileId, style }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  compact: {
+    height: 'auto',
+    minHeight: sizes.touchTarget,
+    minWidth: 84,
+    maxWidth: 124,
+    marginHorizontal: 6,
+  },
+});

@@ -8,12 +8,13 @@ import Skeleton from '../../../ui/Skeleton';
 import { selectFollowedIds } from '../communitySelectors';
 import { useFeed } from '../hooks/useFeed';
 import { getAuthorFilters } from '../services/feedFilters';
+import ComposeButton from './ComposeButton';
 import FeedList from './FeedList';
 import SuggestedProfiles from './SuggestedProfiles';
 
 const SUGGESTION_COUNT = 8;
 
-export default function FollowingFeed({ uid }) {
+export default function FollowingFeed({ uid, onCompose }) {
   const { t } = useTranslation();
   const followedIds = useSelector(selectFollowedIds);
   const isLoading = useSelector((state) => selectIsCollectionLoading(state, 'follows'));
@@ -27,11 +28,17 @@ export default function FollowingFeed({ uid }) {
       </Section>
     </>
   );
+  // The floating button would cover the Follow buttons of the suggestions.
+  const hasComposeButton = feed.posts?.length !== 0;
   return (
-    <FeedList
-      feed={feed}
-      insertsAtTop
-      emptyState={isLoading ? <Skeleton hasPicture /> : suggestions}
-    />
+    <>
+      {' '}
+      <FeedList
+        feed={feed}
+        insertsAtTop
+        emptyState={isLoading ? <Skeleton hasPicture /> : suggestions}
+      />
+      {hasComposeButton && <ComposeButton onPress={onCompose} />}
+    </>
   );
 }

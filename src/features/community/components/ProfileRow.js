@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useRecords } from '../../../sync/hooks';
 import AppText from '../../../ui/AppText';
 import Avatar from '../../../ui/Avatar';
 import MediaRow from '../../../ui/MediaRow';
-import { sizes } from '../../../ui/theme';
 import { getProfileSpec } from '../communitySpecs';
 import { getDisplayName } from '../getDisplayName';
 import { useIsBlockedBy } from '../hooks/useIsBlockedBy';
@@ -25,7 +23,7 @@ export default function ProfileRow({ profileId, loadedProfile }) {
       picture={<Avatar name={profile?.display_name} url={profile?.avatar_url} size={44} />}
       title={isLoading ? t('common.loading') : getDisplayName(t, profile)}
       caption={isBlockedBy ? t('community.follow.unavailable') : followerCount}
-      action={<FollowButton profileId={profileId} style={styles.button} />}
+      action={<FollowButton profileId={profileId} isCompact />}
       onPress={() => navigation.navigate('Profile', { profileId })}
     >
       {Boolean(profile?.bio) && (
@@ -36,7 +34,3 @@ export default function ProfileRow({ profileId, loadedProfile }) {
     </MediaRow>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { minHeight: sizes.touchTarget, minWidth: 84, maxWidth: 124, marginHorizontal: 6 },
-});

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import Button from '../../../ui/Button';
 import { useDialogs } from '../../../ui/dialogs/useDialogs';
 import { updateUser } from '../../auth/accountCommands';
 import { selectUser } from '../../auth/accountSelectors';
-import CommunityRules from '../components/CommunityRules';
+import RulesPrompt from '../components/RulesPrompt';
 
 /** Returns `requestAcceptance()`, which resolves to whether the member has accepted the rules. */
 export function useRulesAcceptance() {
@@ -18,12 +17,8 @@ export function useRulesAcceptance() {
     }
     const isAccepted = await showSheet({
       title: t('community.rules.title'),
-      renderContent: (close) => (
-        <>
-          <CommunityRules />
-          <Button label={t('community.rules.accept')} onPress={() => close(true)} />
-        </>
-      ),
+      isTall: true,
+      renderContent: (close) => <RulesPrompt onAccept={() => close(true)} />,
     });
     if (isAccepted) {
       dispatch(updateUser({ terms_accepted_at: Date.now() }));
