@@ -10,6 +10,8 @@ import { readTranslations } from '../../dev/i18n/readTranslations.js';
 import { ROOT_DIRECTORY } from '../../dev/stack/environment.js';
 
 const PLURAL_SUFFIX = /_(one|many|other)$/;
+// TMDB's replies select these keys, so their names do not occur in the source.
+const TMDB_KEY_PATTERN = /^shows\.(genres|jobs)\./;
 
 function flattenMessages(messages, prefix = '') {
   return Object.entries(messages).flatMap(([name, value]) =>
@@ -37,13 +39,14 @@ const sourceText = globSync(['src/**/*.js', 'functions/{src,domain}/**/*.js'], {
   .join('\n');
 
 // A key in the source is a string literal, or a template whose expressions stand for any name.
+// A template with an array index is a form field's path.
 const keyExpressions = findCaptures(
   sourceText,
   new RegExp(
     `['"\`]((?:${Object.keys(translations.en).join('|')})\\.(?:[\\w.-]|\\$\\{[^}]+\\})+)['"\`]`,
     'g',
   ),
-);
+).filter((expression) => !expression.includes('${index}'));
 const keyPatterns = keyExpressions.map(
   (expression) =>
     new RegExp(
@@ -83,7 +86,7 @@ test('every error reason is translated', () => {
 
 test('every translated key is used', () => {
   assert.deepEqual(
-    keys.filter((key) => !isKeyUsed(key)),
+    keys.filter((key) => !isKeyUsed(key) && !TMDB_KEY_PATTERN.test(key)),
     [],
   );
 });
