@@ -15,9 +15,9 @@ export const MAX_RECHECK_DISTANCE_METERS = 20_000;
 export const UNLIMITED_DISTANCE_METERS = 40_000_000;
 const MAX_CANDIDATE_COUNT = 20;
 
-/** iOS reports a negative accuracy for an invalid fix. */
-export function isFixAccurate(fix, radiusMeters) {
-  return fix.accuracy_m >= 0 && fix.accuracy_m <= radiusMeters;
+/** expo-location reports an unknown accuracy as null, and iOS a negative one for an invalid fix. */
+export function isFixAccurate({ accuracy_m: accuracyMeters }, radiusMeters) {
+  return Number.isFinite(accuracyMeters) && accuracyMeters >= 0 && accuracyMeters <= radiusMeters;
 }
 
 function toPoint({ lat, lng }) {

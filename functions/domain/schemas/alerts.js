@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { UNLIMITED_DISTANCE_METERS } from '../alertRules.js';
 import { latitudeSchema, longitudeSchema, platformSchema } from './common.js';
 
 /** The device chooses `registration_id`, and presents it again to remove that registration. */
@@ -11,6 +12,6 @@ export const pushTokenSchema = z.object({
 export const alertCheckSchema = z.object({
   lat: latitudeSchema,
   lng: longitudeSchema,
-  accuracy_m: z.number().min(0),
+  accuracy_m: z.number().min(0).max(UNLIMITED_DISTANCE_METERS),
   unit_system: z.enum(['metric', 'imperial']).default('metric'),
 });

@@ -1,12 +1,13 @@
 // A token's document id is its hash, so a token belongs to one user at a time.
 // users.alerts_enabled is true while the user has a token on any device.
-import { createHash } from 'node:crypto';
 import sortBy from 'lodash/sortBy.js';
+import { createError } from '../core/createError.js';
+import { hashText } from '../core/hashText.js';
 
 export const MAX_TOKENS_PER_USER = 5;
 
 function getTokenReference(db, token) {
-  return db.doc(`push_tokens/${createHash('sha256').update(token).digest('hex')}`);
+  return db.doc(`push_tokens/${hashText(token)}`);
 }
 
 function queryUserTokens(db, uid) {
@@ -33,10 +34,14 @@ export async function readUserTokens(db, uid) {
 export function saveToken(db, fields) {
   const reference = getTokenReference(db, fields.token);
   return db.runTransaction(async (transaction) => {
-    const [storedToken, userTokens] = await Promise.all([
+    const [user, storedToken, userTokens] = await Promise.all([
+      transaction.get(db.doc(`users/${fields.user_id}`)),
       transaction.get(reference),
       transaction.get(queryUserTokens(db, fields.user_id)),
     ]);
+    if (!user.exists) {
+      throw createError('failed-precondition', 'sign_in_required', `${user.ref.path} is missing`);
+    }
     if (storedToken.exists && storedToken.get('user_id') !== fields.user_id) {
       await releaseToken(db, transaction, storedToken);
     }
@@ -45,7 +50,7 @@ export function saveToken(db, fields) {
       .slice(MAX_TOKENS_PER_USER - 1)
       .forEach(({ ref }) => transaction.delete(ref));
     transaction.set(reference, fields);
-    transaction.update(db.doc(`users/${fields.user_id}`), { alerts_enabled: true });
+    transaction.update(user.ref, { alerts_enabled: true });
   });
 }
 
