@@ -7,22 +7,36 @@ export const SEARCH_READ_LIMITS = { locations: 14, shows: 11, areas: 5 };
 const MAX_TERM_LENGTH = 12;
 const MAX_TERM_COUNT = 600;
 const MAX_FILTER_TERM_COUNT = 6;
+const MAX_LEADING_READ_COUNT = 3;
 // Every searchable record has this term, so suggestions use the index of the search queries.
 const MATCH_ALL_TERM = '*';
+const LEADING_WORD_COUNT = 2;
+const LEADING_ARTICLE_PATTERN = /^(the|an?) /;
 const POPULARITY_ORDER = ['popularity', 'desc'];
-const MATCH_SCORES = { none: 0, context: 1, name: 2, exactName: 3 };
+const MATCH_SCORES = { none: 0, context: 1, name: 2, leadingWords: 3, exactName: 4 };
 
 function getPrefixes(token) {
   const characters = [...token].slice(0, MAX_TERM_LENGTH);
   return characters.map((_, index) => characters.slice(0, index + 1).join(''));
 }
 
+function getLeadingText(normalizedText) {
+  return normalizedText.replace(LEADING_ARTICLE_PATTERN, '');
+}
+
+/** Finds a name such as "Up" or "San Juan", whose word prefixes many better-known names share. */
+function getLeadingWordsTerm(text) {
+  const words = getLeadingText(normalizeText(text)).split(' ');
+  return `^${words.slice(0, LEADING_WORD_COUNT).join(' ')}`;
+}
+
 /** Returns the stored search fields for a record's name and aliases; `[]` makes it unsearchable. */
 export function buildSearchFields(names) {
   const prefixes = new Set(names.flatMap(getNameTokens).flatMap(getPrefixes));
   const terms = [...prefixes].slice(0, MAX_TERM_COUNT);
+  const leadingTerms = new Set(names.map(getLeadingWordsTerm));
   return {
-    search_terms: names.length > 0 ? [MATCH_ALL_TERM, ...terms] : [],
+    search_terms: names.length > 0 ? [MATCH_ALL_TERM, ...leadingTerms, ...terms] : [],
     search_term_map: Object.fromEntries(terms.map((term) => [term, true])),
   };
 }
@@ -39,23 +53,28 @@ export function omitSearchFields({ search_terms, search_term_map, ...record }) {
 export function planCollectionQueries(collection, text, options = {}) {
   const { limit = SEARCH_READ_LIMITS[collection], state = 'published' } = options;
   const stateFilters = collection === 'locations' && state ? [['state', '==', state]] : [];
-  const tokens = text.trim() === '' ? [MATCH_ALL_TERM] : getQueryTokens(text);
-  const terms = tokens
+  const createOrderedQuery = (term, queryLimit) => ({
+    collection,
+    filters: [...stateFilters, ['search_terms', 'array-contains', term]],
+    orderBy: POPULARITY_ORDER,
+    limit: queryLimit,
+  });
+  if (text.trim() === '') {
+    return [createOrderedQuery(MATCH_ALL_TERM, limit)];
+  }
+  const terms = getQueryTokens(text)
     .map((token) => getPrefixes(token).at(-1))
     .sort((first, second) => second.length - first.length)
     .slice(0, MAX_FILTER_TERM_COUNT);
   if (terms.length === 0) {
     return [];
   }
-  // Equality filters on the map need no composite index, and therefore cannot be ordered.
-  const unorderedLimit = terms.length > 1 ? Math.ceil(limit / 2) : 0;
+  const leadingLimit = Math.min(MAX_LEADING_READ_COUNT, Math.floor(limit / 4));
+  const unorderedLimit = terms.length > 1 ? Math.ceil((limit - leadingLimit) / 2) : 0;
   return [
-    {
-      collection,
-      filters: [...stateFilters, ['search_terms', 'array-contains', terms[0]]],
-      orderBy: POPULARITY_ORDER,
-      limit: limit - unorderedLimit,
-    },
+    createOrderedQuery(terms[0], limit - leadingLimit - unorderedLimit),
+    createOrderedQuery(getLeadingWordsTerm(text), leadingLimit),
+    // Equality filters on the map need no composite index, and therefore cannot be ordered.
     {
       collection,
       filters: [...stateFilters, ...terms.map((term) => [`search_term_map.${term}`, '==', true])],
@@ -63,12 +82,6 @@ export function planCollectionQueries(collection, text, options = {}) {
       limit: unorderedLimit,
     },
   ].filter((query) => query.limit > 0);
-}
-
-export function planSearchQueries(text) {
-  return Object.keys(SEARCH_READ_LIMITS).flatMap((collection) =>
-    planCollectionQueries(collection, text),
-  );
 }
 
 // Records are immutable, and the cached ones are matched again on every keystroke.
@@ -83,7 +96,7 @@ function getMatchTexts(record) {
     const names = [record.name ?? record.title, ...(record.aliases ?? [])];
     const nameTokens = joinTokens(names);
     matchTextsByRecord.set(record, {
-      names: names.map(normalizeText),
+      names: names.map(normalizeText).flatMap((name) => [name, getLeadingText(name)]),
       nameTokens,
       allTokens: nameTokens + joinTokens([record.city ?? '', ...(record.show_titles ?? [])]),
     });
@@ -105,7 +118,11 @@ function createScorer(text) {
     if (!prefixes.every((prefix) => nameTokens.includes(prefix))) {
       return MATCH_SCORES.context;
     }
-    return names.includes(query) ? MATCH_SCORES.exactName : MATCH_SCORES.name;
+    if (names.includes(query)) {
+      return MATCH_SCORES.exactName;
+    }
+    const isLeading = query.includes(' ') && names.some((name) => name.startsWith(query));
+    return isLeading ? MATCH_SCORES.leadingWords : MATCH_SCORES.name;
   };
 }
 

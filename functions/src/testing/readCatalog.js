@@ -1,5 +1,5 @@
 import { toRecord } from '@setward/domain/records';
-import { planSearchQueries, rankMatches } from '@setward/domain/search';
+import { planCollectionQueries, rankMatches } from '@setward/domain/search';
 import mapValues from 'lodash/mapValues.js';
 import { readNearbyPins } from '../catalog/readNearbyPins.js';
 
@@ -19,7 +19,8 @@ export async function readPinNames(db) {
 /** Runs the app's search plan with firebase-admin; returns `{ locations, shows, areas }`. */
 export async function searchCatalog(db, text) {
   const results = { locations: [], shows: [], areas: [] };
-  for (const { collection, filters, orderBy, limit } of planSearchQueries(text)) {
+  const queries = Object.keys(results).flatMap((name) => planCollectionQueries(name, text));
+  for (const { collection, filters, orderBy, limit } of queries) {
     const filtered = filters.reduce(
       (query, filter) => query.where(...filter),
       db.collection(collection),
