@@ -76,6 +76,7 @@ function toLocation(sourceId, rows) {
   }
   return {
     source_id: sourceId,
+    is_visitable: values.category !== 'studio',
     ...pick(values, LOCATION_FIELDS),
     tourist_info: pick(values, TOURIST_INFO_FIELDS),
     fun_facts: getDistinctValues(rows, 'fun_fact').slice(0, CATALOG_LIMITS.funFactCount),

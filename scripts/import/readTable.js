@@ -6,8 +6,8 @@ import orderBy from 'lodash/orderBy.js';
 import { UsageError } from '../UsageError.js';
 import { findColumns } from './columns.js';
 
-export const MAX_ROW_COUNT = 1_000_000;
-export const MAX_FILE_BYTES = 300_000_000;
+export const MAX_ROW_COUNT = 600_000;
+export const MAX_FILE_BYTES = 250_000_000;
 export const FILE_LIMITS_TEXT = `${MAX_ROW_COUNT.toLocaleString('en-US')} lines or features, and ${MAX_FILE_BYTES / 1e6} MB`;
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_LINE_COUNT = 30;
@@ -23,7 +23,9 @@ function decodeText(bytes, encoding) {
   );
   let text;
   try {
-    text = new TextDecoder(encoding, { fatal: true }).decode(bytes);
+    const decoder = new TextDecoder(encoding, { fatal: true });
+    // Without `stream`, Node 20 decodes windows-1252 as Latin-1, which has no œ, ’ or €.
+    text = decoder.decode(bytes, { stream: true }) + decoder.decode();
   } catch (error) {
     throw error instanceof RangeError
       ? new UsageError(`--encoding ${encoding} is not a known encoding.`)
@@ -140,5 +142,6 @@ export async function readTable(path, { encoding, headers }) {
   if (text.trim() === '') {
     throw new UsageError('The file is empty.');
   }
-  return /^\s*(\[\s*)?\{/.test(text) ? parseGeoJsonTable(text) : parseCsvTable(text, headers);
+  const isJson = /\.(geo)?json$/i.test(path) || /^\s*(\[\s*)?\{/.test(text);
+  return isJson ? parseGeoJsonTable(text) : parseCsvTable(text, headers);
 }
