@@ -4,6 +4,8 @@ import { getShowId } from '@setward/domain/catalogIds';
 import { parseMediaPath } from '@setward/domain/media';
 import { CATALOG_LIMITS } from '@setward/domain/schemas/catalog';
 import { createTmdbClient } from '../adapters/createTmdbClient.js';
+import { checkNearbyAlerts } from '../alerts/index.js';
+import { createMemberDocuments } from '../testing/createMemberDocuments.js';
 import { createTestServices, runCallable } from '../testing/createTestServices.js';
 import { publishLocations } from '../testing/publishLocations.js';
 import { readPinNames, readRecords } from '../testing/readCatalog.js';
@@ -68,6 +70,23 @@ test('creates a draft whatever state is sent, and publishes only the reviewed ve
 
   await callAsCurator('setLocationState', { location_id: 'L1', state: 'unpublished' });
   assert.deepEqual(await readPinNames(services.db), []);
+});
+
+test('announces a location in nearby alerts only while it is published', async () => {
+  const { services, callAsCurator, saveFields } = createFixture({
+    pushGateway: { send: async () => ({ deliveredCount: 1, failureMessages: [] }) },
+  });
+  async function readAlertedId(uid) {
+    await createMemberDocuments(services, uid, { user: { alerts_enabled: true } });
+    const fix = { lat: FIELDS.lat, lng: FIELDS.lng, accuracy_m: 10 };
+    return (await runCallable(checkNearbyAlerts, services, fix, { uid })).location_id;
+  }
+  await saveFields({ id: 'L1' });
+  assert.equal(await readAlertedId('member-1'), null);
+  await callAsCurator('setLocationState', { location_id: 'L1', state: 'published' });
+  assert.equal(await readAlertedId('member-2'), 'L1');
+  await callAsCurator('setLocationState', { location_id: 'L1', state: 'unpublished' });
+  assert.equal(await readAlertedId('member-3'), null);
 });
 
 test('deletes a removed photo only when it is a catalog upload that no location uses', async () => {

@@ -114,7 +114,7 @@ test('saves the merged text before it publishes after a conflict', async () => {
   for (const label of ['Save', 'Back to the editor', 'Preview and publish', 'Publish']) {
     await pressText(label);
   }
-  expect(callFunction.mock.calls.slice(-2)).toMatchObject([
+  expect(callFunction.mock.calls.slice(-2).map(([name, data]) => [name, data])).toMatchObject([
     ['saveLocation', { expected_updated_at: 2000, fields: { city: 'Iver', story: 'My story.' } }],
     ['setLocationState', { expected_updated_at: 3000, state: 'published' }],
   ]);

@@ -24,5 +24,5 @@ export default function BasicsSection() {
 }
 
 const styles = StyleSheet.create({
-  story: { minHeight: 168 },
+  story: { minHeight: 208 },
 });

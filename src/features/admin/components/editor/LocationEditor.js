@@ -1,6 +1,7 @@
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsOnline } from '../../../../sync/hooks';
 import Button from '../../../../ui/Button';
 import Screen from '../../../../ui/Screen';
 import { spacing } from '../../../../ui/theme';
@@ -18,6 +19,7 @@ import VisitSection from './VisitSection';
 /** `initialVersion` is `{ location, links }`, and is read once. */
 export default function LocationEditor({ initialVersion }) {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const editor = useLocationEditor(initialVersion);
   const { form, location, pendingAction } = editor;
   const isStored = location.updated_at !== null;
@@ -31,7 +33,7 @@ export default function LocationEditor({ initialVersion }) {
               variant="link"
               label={t('admin.editor.unpublish')}
               isLoading={pendingAction === 'changeState'}
-              disabled={editor.isBusy}
+              disabled={!isOnline || editor.isBusy}
               onPress={editor.unpublishLocation}
             />
           )
