@@ -156,6 +156,11 @@ test('a second curator keeps their text, and the result reaches a member’s run
   await getButton(page, 'Save').tap();
 
   await expect(getVisibleText(memberPage, newName)).toBeVisible();
+  await openScreen(memberPage, 'Location', { locationId: locations[0].id });
+  await expect(getVisibleText(memberPage, 'My story.')).toBeVisible();
+  await getField(page, 'Story').fill('A revised story.');
+  await getButton(page, 'Save').tap();
+  await expect(getVisibleText(memberPage, 'A revised story.')).toBeVisible();
   await openScreen(memberPage, 'Show', { showId: getShowId({ title, media_type: 'movie' }) });
   await expect(getVisibleText(memberPage, neighborName)).toBeVisible();
   await expect(getVisibleText(memberPage, newName)).toBeVisible();
