@@ -72,7 +72,7 @@ export function getButton(page, name) {
 
 /** Taps the card of a route or journey. */
 export function openItinerary(page, title) {
-  return getButton(page, new RegExp(`^${escapeRegExp(title)}`)).tap();
+  return page.getByRole('button').filter({ hasText: title }).tap();
 }
 
 export function expectStops(page, stopNames) {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../ui/AppText';
 import IconButton from '../../../ui/IconButton';
-import { cardStyle, spacing } from '../../../ui/theme';
+import { cardStyle, sizes, spacing } from '../../../ui/theme';
 import Touchable from '../../../ui/Touchable';
 import LocationPicture from '../../catalog/components/LocationPicture';
 
@@ -23,8 +23,10 @@ export default function ItineraryCard({ title, caption, status, stops, onPress, 
           <AppText variant="title" numberOfLines={2}>
             {title}
           </AppText>
-          <AppText variant="secondary">{caption}</AppText>
-          {status}
+          <View style={styles.details}>
+            <AppText variant="secondary">{caption}</AppText>
+            {status}
+          </View>
         </View>
       </Touchable>
       <IconButton
@@ -42,6 +44,7 @@ const styles = StyleSheet.create({
   card: { ...cardStyle, overflow: 'hidden', marginBottom: spacing.xs },
   pictures: { flexDirection: 'row', gap: 2 },
   picture: { flex: 1, height: 104 },
-  text: { gap: spacing.xs, padding: spacing.md, paddingRight: 52 },
-  menuButton: { position: 'absolute', right: spacing.xs, bottom: spacing.xl },
+  text: { gap: spacing.xs, padding: spacing.md },
+  details: { gap: spacing.xs, paddingRight: sizes.touchTarget - spacing.sm },
+  menuButton: { position: 'absolute', right: spacing.xs, bottom: spacing.xs },
 });
