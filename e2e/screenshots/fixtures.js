@@ -14,6 +14,7 @@ const RAW_TEXT_PATTERN = new RegExp(
 // and the exported development build looks for a Metro server.
 const NETWORK_LOG_PATTERN =
   /Failed to load resource|WebChannelConnection|Could not reach Cloud Firestore|WebSocket connection|Disconnected from Metro/;
+const LOADING_TILE_SELECTOR = '.leaflet-tile:not([style*="opacity: 1"])';
 
 function waitForImages() {
   return Promise.allSettled(
@@ -37,6 +38,7 @@ export const test = base.extend({
       }
     });
     await provide(async (name) => {
+      await expect(page.locator(LOADING_TILE_SELECTOR)).toHaveCount(0, { timeout: 120_000 });
       await page.evaluate(waitForImages);
       await app.saveScreenshot(`${ROOT_DIRECTORY}screenshots/${name}.${project.name}.png`);
       expect.soft(await page.getByTestId('app').innerText(), name).not.toMatch(RAW_TEXT_PATTERN);
