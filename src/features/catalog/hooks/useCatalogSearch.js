@@ -1,5 +1,5 @@
 import { planCollectionQueries, rankMatches } from '@setward/domain/search';
-import { useDeferredValue, useMemo } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useIsOnline } from '../../../sync/hooks';
 import { useDebouncedValue } from '../../../ui/useDebouncedValue';
 import { useGetStoredRecordsQuery, useSearchCollectionQuery } from '../services/searchApi';
@@ -13,12 +13,17 @@ const SEARCH_DEBOUNCE_MS = 200;
 export function useCatalogSearch(collection, text, { limit = 20 } = {}) {
   const isOnline = useIsOnline();
   const deferredText = useDeferredValue(text);
-  const requestedText = useDebouncedValue(text, SEARCH_DEBOUNCE_MS);
+  const debouncedText = useDebouncedValue(text, SEARCH_DEBOUNCE_MS);
+  const [requestedText, setRequestedText] = useState(debouncedText);
   const queries = planCollectionQueries(collection, requestedText, { limit });
   const { data, currentData, error, isFetching, refetch } = useSearchCollectionQuery(
     { collection, queries },
     { refetchOnMountOrArgChange: false },
   );
+  // One request at a time: on a slow connection, superseded requests would delay the last one.
+  if (!isFetching && requestedText !== debouncedText) {
+    setRequestedText(debouncedText);
+  }
   const storedQuery = useGetStoredRecordsQuery({
     collection,
     isServerAvailable: isOnline && !error,

@@ -33,6 +33,8 @@ function PinStrip({ pins, width, onHighlight, onOpen }) {
       horizontal
       pagingEnabled
       data={pins}
+      // With id keys, a browser scrolls to follow the snapped card when `pins` is reordered.
+      keyExtractor={(pin, index) => String(index)}
       renderItem={({ item }) => <PinStripCard pin={item} width={cellWidth} onPress={onOpen} />}
       getItemLayout={(data, index) => ({ index, length: cellWidth, offset: index * cellWidth })}
       initialNumToRender={2}

@@ -2,10 +2,10 @@ import { rankMatches, SEARCH_READ_LIMITS } from '@setward/domain/search';
 import sortBy from 'lodash/sortBy';
 import { useCatalogSearch } from '../../catalog/hooks/useCatalogSearch';
 
-const SUGGESTION_LIMIT = 4;
+const SUGGESTION_LIMITS = { areas: 4, shows: 6, locations: 0 };
 
 function useGroup(collection, text) {
-  const limit = text === '' ? SUGGESTION_LIMIT : SEARCH_READ_LIMITS[collection];
+  const limit = (text === '' ? SUGGESTION_LIMITS : SEARCH_READ_LIMITS)[collection];
   return { collection, ...useCatalogSearch(collection, text, { limit }) };
 }
 
