@@ -1,25 +1,26 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
-import { Linking, Platform } from 'react-native';
+import { Linking, Platform, Switch } from 'react-native';
 import { navigationRef } from '../core/navigation';
 import { enableAlerts } from '../features/alerts/services/alertLifecycle';
 import { i18n } from '../i18n/i18n';
 import { advanceTime, renderApp } from '../testing/createTestApp';
 import {
-  activateApp,
+  changeAppState,
   APPROXIMATE_PERMISSION,
   device,
   startAlertApp,
 } from './testing/startAlertApp';
 
 jest.mock('expo-location');
-jest.mock('expo-notifications');
+jest.mock('expo-notifications', () => require('./testing/notificationsMock'));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 
 const DENIED_PERMISSION = { granted: false };
 const PROMPT_ORDER = ['foreground', 'background', 'notifications'];
 
-const getToggle = () => screen.getByRole('switch');
+// The testing library's role query does not recognize Android's native switch.
+const getToggle = () => screen.UNSAFE_getByType(Switch);
 const queryFailure = (reason) => screen.queryByText(i18n.t(`alerts.failure.${reason}`));
 
 function buildNotification(identifier, locationId) {
@@ -67,7 +68,7 @@ test('prompts in order after the disclosure, and explains each refusal', async (
     await answerDisclosure('Continue');
     expect(device.prompts).toEqual(PROMPT_ORDER.slice(0, expectedPromptCount));
     expect(queryFailure(reason)).toBeOnTheScreen();
-    expect(getToggle()).not.toBeChecked();
+    expect(getToggle().props.value).toBe(false);
     await pressText('Open settings');
   }
   expect(openSettings).toHaveBeenCalledTimes(4);
@@ -95,7 +96,7 @@ test('shows a notice while the token request stalls or the relay is down, and re
 
   await pressText('Retry');
   expect(queryFailure('gateway')).toBeNull();
-  expect(getToggle()).toBeChecked();
+  expect(getToggle().props.value).toBe(true);
   expect(device.isTaskRunning).toBe(true);
   expect(app.registerPushToken).toHaveBeenLastCalledWith(
     expect.objectContaining({ push_token: 'token-1', platform: Platform.OS }),
@@ -113,14 +114,14 @@ test('turns the toggle off and explains when a permission was revoked', async ()
   ]) {
     await act(() => app.store.dispatch(enableAlerts()));
     Object.assign(device.permissions, permissions);
-    await activateApp();
+    await changeAppState('active');
     expect(queryFailure(reason)).toBeOnTheScreen();
     expect(device.isTaskRunning).toBe(false);
   }
   expect(app.unregisterPushToken).toHaveBeenCalledTimes(4);
 
   await pressText('Nearby alerts are off');
-  expect(getToggle()).not.toBeChecked();
+  expect(getToggle().props.value).toBe(false);
   expect(queryFailure('notifications')).toBeOnTheScreen();
 });
 

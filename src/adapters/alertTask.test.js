@@ -11,7 +11,7 @@ import { signOutUser } from '../features/auth/signOutActions';
 import { deleteAccount } from '../features/settings/settingsActions';
 import { advanceTime, createMemberBackend } from '../testing/createTestApp';
 import {
-  activateApp,
+  changeAppState,
   device,
   runLocationTask,
   START_POINT,
@@ -19,7 +19,7 @@ import {
 } from './testing/startAlertApp';
 
 jest.mock('expo-location');
-jest.mock('expo-notifications');
+jest.mock('expo-notifications', () => require('./testing/notificationsMock'));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('firebase/auth', () => require('../features/auth/testing/firebaseAuthMock'));
 
@@ -47,6 +47,7 @@ test('checks a fix that launches the app, with the stored session and radius', a
   const { store } = await startEnabledApp();
   store.dispatch(updateUser({ alert_radius_m: 3000 }));
   await advanceTime(1000);
+  await changeAppState('background');
 
   // No listener replies during the launch, and only the stored radius admits this accuracy.
   const launch = startAlertApp({ ...createMemberBackend(), listenToRecords: () => () => {} });
@@ -152,7 +153,7 @@ test('turns alerts off from the task when a permission was revoked', async () =>
 
 test('changes nothing on the server from a second device without permissions', async () => {
   const app = await startAlertApp(createMemberBackend({}, { alerts_enabled: true }));
-  await activateApp();
+  await changeAppState('active');
   expect(getStatus(app)).toEqual(STOPPED_STATUS);
   await app.store.dispatch(signOutUser());
   await advanceTime();
@@ -162,6 +163,7 @@ test('changes nothing on the server from a second device without permissions', a
 
 test('repeats a start that failed in the background when the app becomes active', async () => {
   await startEnabledApp();
+  await changeAppState('background');
   device.isTaskRunning = false;
   Location.startLocationUpdatesAsync.mockRejectedValueOnce(
     new Error('Foreground service cannot be started when the application is in the background'),
@@ -173,7 +175,7 @@ test('repeats a start that failed in the background when the app becomes active'
     failureReason: 'tracking',
   });
 
-  await activateApp();
+  await changeAppState('active');
   expect(getStatus(app)).toEqual(RUNNING_STATUS);
   expect(app.services.crashReporter.reportError).not.toHaveBeenCalled();
 });
@@ -193,4 +195,17 @@ test('replaces a token that the server dropped, and turns alerts off without a n
 
   await runLocationTask(START_POINT);
   expect(getStatus(app)).toEqual({ ...STOPPED_STATUS, failureReason: 'token' });
+});
+
+test('watches the foreground position only outside the background', async () => {
+  const remove = jest.fn();
+  Location.watchPositionAsync.mockResolvedValue({ remove });
+  await startEnabledApp();
+  await changeAppState('background');
+  expect(remove).toHaveBeenCalledTimes(1);
+
+  await startAlertApp();
+  expect(Location.watchPositionAsync).toHaveBeenCalledTimes(0);
+  await changeAppState('active');
+  expect(Location.watchPositionAsync).toHaveBeenCalledTimes(1);
 });

@@ -1,5 +1,5 @@
 import * as Location from 'expo-location';
-import { Linking } from 'react-native';
+import { AppState, Linking } from 'react-native';
 import { applyTimeout } from '../core/applyTimeout';
 
 const POSITION_TIMEOUT_MS = 15_000;
@@ -14,6 +14,30 @@ function toPermission({ granted, android, ios }) {
   return { granted, isPrecise: granted && !isApproximate };
 }
 
+function startWatching(listener) {
+  // The call rejects when location services are off, in which case there is nothing to watch.
+  const subscription = Location.watchPositionAsync(
+    { ...OPTIONS, mayShowUserSettingsDialog: false },
+    (location) => listener(toPoint(location)),
+  ).catch(() => null);
+  return async () => (await subscription)?.remove();
+}
+
+// The alert task keeps the app running in the background, where these updates would waste battery.
+function watchPosition(listener) {
+  let stopWatching = null;
+  function handleAppState(appState) {
+    stopWatching?.();
+    stopWatching = appState === 'background' ? null : startWatching(listener);
+  }
+  const subscription = AppState.addEventListener('change', handleAppState);
+  handleAppState(AppState.currentState);
+  return () => {
+    subscription.remove();
+    stopWatching?.();
+  };
+}
+
 /** The foreground position. */
 export const positionProvider = {
   getPermission: () => Location.getForegroundPermissionsAsync().then(toPermission),
@@ -21,12 +45,5 @@ export const positionProvider = {
   openSettings: () => Linking.openSettings(),
   getPosition: () =>
     applyTimeout(Location.getCurrentPositionAsync(OPTIONS), POSITION_TIMEOUT_MS).then(toPoint),
-  watchPosition(listener) {
-    // The call rejects when location services are off, in which case there is nothing to watch.
-    const subscription = Location.watchPositionAsync(
-      { ...OPTIONS, mayShowUserSettingsDialog: false },
-      (location) => listener(toPoint(location)),
-    ).catch(() => null);
-    return async () => (await subscription)?.remove();
-  },
+  watchPosition,
 };

@@ -38,6 +38,7 @@ export const APPROXIMATE_PERMISSION = {
 export const device = {};
 
 beforeEach(() => {
+  AppState.currentState = 'active';
   Object.assign(device, {
     permissions: {},
     promptResults: {},
@@ -71,9 +72,10 @@ beforeEach(() => {
   );
 });
 
-export async function activateApp() {
+export async function changeAppState(appState) {
+  AppState.currentState = appState;
   const listeners = AppState.addEventListener.mock.calls.filter(([name]) => name === 'change');
-  await act(async () => listeners.forEach(([, listener]) => listener('active')));
+  await act(async () => listeners.forEach(([, listener]) => listener(appState)));
   await advanceTime();
 }
 
