@@ -16,7 +16,13 @@ export function createFakeBackgroundLocation() {
         }
       });
     },
-    startUpdates: () => fakeDevice.updateState({ isTaskRunning: true }),
+    async startUpdates() {
+      const { areLocationServicesOn } = await fakeDevice.loadState();
+      await fakeDevice.updateState({ isTaskRunning: areLocationServicesOn });
+      if (!areLocationServicesOn) {
+        throw new Error('areLocationServicesOn is false');
+      }
+    },
     stopUpdates: () => fakeDevice.updateState({ isTaskRunning: false }),
   };
 }

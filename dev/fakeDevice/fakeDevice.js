@@ -11,6 +11,7 @@ let state = {
     background: 'undetermined',
     notifications: 'undetermined',
   },
+  areLocationServicesOn: true,
   isTaskRunning: false,
   isPushReachable: true,
   pushToken: null,

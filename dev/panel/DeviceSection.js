@@ -13,6 +13,10 @@ const STATUS_OPTIONS = [
   { value: 'granted', label: 'Granted' },
   { value: 'denied', label: 'Denied' },
 ];
+const SERVICE_OPTIONS = [
+  { value: true, label: 'Location services on' },
+  { value: false, label: 'Off' },
+];
 const PERMISSIONS = [
   {
     name: 'foreground',
@@ -25,10 +29,10 @@ const PERMISSIONS = [
 
 export default function DeviceSection() {
   const dispatch = useDispatch();
-  const { position, permissions, isTaskRunning } = useFakeDevice();
+  const { position, permissions, areLocationServicesOn, isTaskRunning } = useFakeDevice();
 
-  async function setPermission(name, status) {
-    await fakeDevice.updateState({ permissions: { [name]: status } });
+  async function changeSystemSettings(changes) {
+    await fakeDevice.updateState(changes);
     // On a phone, the app runs both when the user returns from the system settings.
     dispatch(checkPositionPermission());
     dispatch(resumeAlerts());
@@ -47,11 +51,16 @@ export default function DeviceSection() {
           <SegmentedControl
             options={options}
             value={permissions[name]}
-            onChange={(status) => setPermission(name, status)}
+            onChange={(status) => changeSystemSettings({ permissions: { [name]: status } })}
           />
         </View>
       ))}
       <AppText variant="caption">The simulated user grants a permission when first asked.</AppText>
+      <SegmentedControl
+        options={SERVICE_OPTIONS}
+        value={areLocationServicesOn}
+        onChange={(value) => changeSystemSettings({ areLocationServicesOn: value })}
+      />
     </>
   );
 }

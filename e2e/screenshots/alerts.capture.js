@@ -2,6 +2,13 @@ import { offsetPoint } from '@setward/domain/testing/offsetPoint';
 import { readAlnwickCastle, updateDevice } from '../support/alerts.js';
 import { expect, test } from './fixtures.js';
 
+const REFUSALS = {
+  foreground: { foreground: 'denied' },
+  precise: { foreground: 'approximate' },
+  background: { foreground: 'granted', background: 'denied' },
+  notifications: { background: 'granted', notifications: 'denied' },
+};
+
 test('nearby alerts', async ({ app, page, t, captureScreen }) => {
   const toggle = page.getByRole('switch', { name: t('alerts.toggle') });
   const continueButton = page.getByRole('button', { name: t('common.continue') });
@@ -12,16 +19,18 @@ test('nearby alerts', async ({ app, page, t, captureScreen }) => {
   await expect(page.getByTestId('mini-map')).toBeVisible();
   await captureScreen('alerts-off');
 
-  await updateDevice(page, { permissions: { foreground: 'approximate' } });
   await toggle.tap();
   await expect(continueButton).toBeVisible();
   await captureScreen('alerts-disclosure');
-  await continueButton.tap();
-  await expect(page.getByText(t('alerts.failure.precise'))).toBeVisible();
-  await captureScreen('alerts-refused');
+  for (const [reason, permissions] of Object.entries(REFUSALS)) {
+    await updateDevice(page, { permissions });
+    await continueButton.tap();
+    await expect(page.getByText(t(`alerts.failure.${reason}`))).toBeVisible();
+    await captureScreen(`alerts-refused-${reason}`);
+    await toggle.tap();
+  }
 
-  await updateDevice(page, { permissions: { foreground: 'granted' } });
-  await toggle.tap();
+  await updateDevice(page, { permissions: { notifications: 'granted' } });
   await continueButton.tap();
   await page.waitForFunction(() => window.setwardDev.fakeDevice.getState().isTaskRunning);
   await updateDevice(page, { position: offsetPoint(await readAlnwickCastle(), 600) });
@@ -31,6 +40,13 @@ test('nearby alerts', async ({ app, page, t, captureScreen }) => {
   await page.waitForFunction(() => window.setwardDev.fakeDevice.getState().receivedPushes[1]);
   await closeButton.tap();
   await captureScreen('alerts-on');
+
+  await page.getByRole('slider').tap();
+  await app.waitForEmptyQueue();
+  await updateDevice(page, { areLocationServicesOn: false });
+  await page.reload();
+  await expect(page.getByText(t('alerts.failure.tracking'))).toBeVisible();
+  await captureScreen('alerts-paused');
 
   await updateDevice(page, { permissions: { background: 'denied' } });
   await page.goto('/map');

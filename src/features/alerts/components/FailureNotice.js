@@ -32,7 +32,7 @@ export default function FailureNotice({ onRetry }) {
         <Icon name="alert-circle" color="premium" />
         <AppText style={styles.message}>{t(`alerts.failure.${failureReason}`)}</AppText>
       </View>
-      <Button variant="secondary" {...action} />
+      <Button {...action} />
     </Card>
   );
 }

@@ -12,7 +12,8 @@ import { updateUser } from '../../auth/accountCommands';
 import { selectAlertRadiusMeters } from '../alertSelectors';
 import RadiusPreview from './RadiusPreview';
 
-const RADIUS_STEP_METERS = 250;
+// formatDistance shows tenths of a kilometer, so every step is displayed exactly.
+const RADIUS_STEP_METERS = 100;
 
 export default function RadiusEditor() {
   const { t } = useTranslation();
