@@ -1,6 +1,8 @@
 // A leaf holds its pins. A branch holds a 16 x 16 grid with one group per cell and set of media
 // types, or the pin itself where that group would count one. A branch is computed from its four
 // children alone, so an edit reads at most four tiles per level.
+import countBy from 'lodash/countBy.js';
+import orderBy from 'lodash/orderBy.js';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { v5 as createNameUuid } from 'uuid';
@@ -19,6 +21,7 @@ export const LEAF_SPLIT_PIN_COUNT = 200;
 export const MAX_LEAF_PIN_COUNT = 2000;
 // Firestore's limit is 1,048,576 bytes per document.
 const MAX_PAYLOAD_BYTES = 1_040_000;
+export const BRANCH_PIN_BUDGET = 64;
 const GRID_LEVEL_COUNT = 4;
 const HASH_LENGTH = 8;
 
@@ -61,6 +64,21 @@ function getParentCell(cell, quadrant) {
   return quadrant * 4 ** (GRID_LEVEL_COUNT - 1) + Math.floor(cell / 4);
 }
 
+/**
+ * Returns the groups of one that a branch stores as pins, which are six times as large. One that is
+ * alone in its cell always is. The others fill BRANCH_PIN_BUDGET, best known first.
+ */
+function selectPinGroups(groups) {
+  const groupCounts = countBy(groups, 'cell');
+  const isAlone = ({ cell }) => groupCounts[cell] === 1;
+  const pinGroups = orderBy(
+    groups.filter((group) => group.pin),
+    [isAlone, 'pin.popularity'],
+    ['desc', 'desc'],
+  );
+  return new Set(pinGroups.filter((group, index) => index < BRANCH_PIN_BUDGET || isAlone(group)));
+}
+
 function buildBranchContent(childContents, level) {
   const groupsByKey = new Map();
   const childGroups = childContents.flatMap(({ pins, groups }, quadrant) => [
@@ -72,9 +90,10 @@ function buildBranchContent(childContents, level) {
     groupsByKey.set(key, groupsByKey.has(key) ? mergeGroups(groupsByKey.get(key), group) : group);
   }
   const groups = [...groupsByKey.keys()].sort().map((key) => groupsByKey.get(key));
+  const pinGroups = selectPinGroups(groups);
   return {
-    pins: groups.filter((group) => group.pin).map((group) => group.pin),
-    groups: groups.filter((group) => !group.pin),
+    pins: [...pinGroups].map((group) => group.pin),
+    groups: groups.filter((group) => !pinGroups.has(group)),
   };
 }
 

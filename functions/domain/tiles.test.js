@@ -7,6 +7,7 @@ import { getCameraBounds } from './camera.js';
 import { getDistanceMeters } from './geo.js';
 import { createPin, createPinGrid } from './testing/createPin.js';
 import {
+  BRANCH_PIN_BUDGET,
   buildTiles,
   LEAF_SPLIT_PIN_COUNT,
   LeafOverflowError,
@@ -70,6 +71,26 @@ test('counts every location once per media type in the root tile', () => {
       media_types.includes(type) ? count : 0,
     );
   assert.deepEqual(['movie', 'tv'].map(countLocations), [600, 300]);
+});
+
+test('counts the pins of shared cells beyond BRANCH_PIN_BUDGET as groups', () => {
+  const pins = createPinGrid({ lat: -60, lng: -60 }, 15, 8).map((pin, index) => ({
+    ...pin,
+    media_types: [
+      ['movie'],
+      ['tv'],
+      ['other'],
+      ['movie', 'tv'],
+      ['other', 'tv'],
+      [],
+      ['movie', 'other'],
+    ][index % 7],
+  }));
+  const isolatedPin = createPin({ id: 'Fiji', lat: -17, lng: 178, popularity: 0 });
+  const root = decodeTile(buildTiles([...pins, isolatedPin]).tiles.get(ROOT_TILE_ID));
+  assert.equal(root.pins.length, BRANCH_PIN_BUDGET);
+  assert.ok(root.pins.some(({ id }) => id === isolatedPin.id));
+  assert.equal(root.pins.length + sumBy(root.groups, 'count'), pins.length + 1);
 });
 
 test('loads 1-4 tiles for a phone view at every zoom', () => {
