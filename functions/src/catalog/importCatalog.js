@@ -21,6 +21,8 @@ import {
 // Locations plus links per transaction. With their shows, tiles and index entries, this stays well
 // under Firestore's 10 MiB.
 const MAX_BATCH_RECORD_COUNT = 600;
+// The backoff of these attempts outlasts the 60 s for which a killed import's locks are held.
+const MAX_BATCH_ATTEMPT_COUNT = 12;
 const MAX_SAME_PLACE_DISTANCE_METERS = 1000;
 
 /** Detects a `source_id` that was reused for another place, as with the row numbers of two files. */
@@ -110,21 +112,25 @@ async function importBatch({ db, getNowMs }, batch, shouldPublish) {
     return before?.updated_by === null && isDifferentPlace(before, input);
   }
 
-  const changeSets = await runCatalogTransaction(db, async (catalog) => {
-    const nowMs = getNowMs();
-    await catalog.locations.load(allInputs.map(({ id }) => id));
-    const inputs = allInputs.filter((input) => !isConflicting(catalog, input));
-    for (const input of inputs) {
-      const { id, links, city_aliases, ...fields } = input;
-      const stored = catalog.locations.get(id);
-      const merged = mergeLocation(stored, fields, shouldPublish);
-      if (merged !== stored) {
-        setLocationFields(catalog, id, merged, nowMs);
+  const changeSets = await runCatalogTransaction(
+    db,
+    async (catalog) => {
+      const nowMs = getNowMs();
+      await catalog.locations.load(allInputs.map(({ id }) => id));
+      const inputs = allInputs.filter((input) => !isConflicting(catalog, input));
+      for (const input of inputs) {
+        const { id, links, city_aliases, ...fields } = input;
+        const stored = catalog.locations.get(id);
+        const merged = mergeLocation(stored, fields, shouldPublish);
+        if (merged !== stored) {
+          setLocationFields(catalog, id, merged, nowMs);
+        }
       }
-    }
-    await importLinks(catalog, inputs, nowMs);
-    await importCityAliases(catalog, inputs);
-  });
+      await importLinks(catalog, inputs, nowMs);
+      await importCityAliases(catalog, inputs);
+    },
+    { maxAttempts: MAX_BATCH_ATTEMPT_COUNT },
+  );
   return {
     ...changeSets,
     conflicts: allInputs.filter((input) => isConflicting(changeSets, input)),

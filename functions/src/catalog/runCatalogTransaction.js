@@ -63,7 +63,7 @@ function createCatalog(db, transaction) {
  *
  * @returns the catalog's change sets, as committed
  */
-export function runCatalogTransaction(db, editSources) {
+export function runCatalogTransaction(db, editSources, transactionOptions) {
   return db.runTransaction(async (transaction) => {
     const catalog = createCatalog(db, transaction);
     await editSources(catalog);
@@ -73,5 +73,5 @@ export function runCatalogTransaction(db, editSources) {
       catalog[key].getChanges().forEach((change) => writeChange(transaction, collection, change));
     }
     return catalog;
-  });
+  }, transactionOptions);
 }
