@@ -1,13 +1,13 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import merge from 'lodash/merge.js';
+import { readFileSync } from 'node:fs';
+import { LOCALES } from '@setward/domain/enums';
 import { ROOT_DIRECTORY } from '../stack/environment.js';
-
-const DIRECTORY = `${ROOT_DIRECTORY}src/i18n/messages/`;
 
 /** Returns the app's text as `{ [locale]: messages }`. */
 export function readTranslations() {
-  return merge(
-    {},
-    ...readdirSync(DIRECTORY).map((name) => JSON.parse(readFileSync(DIRECTORY + name, 'utf8'))),
+  return Object.fromEntries(
+    LOCALES.map((locale) => [
+      locale,
+      JSON.parse(readFileSync(`${ROOT_DIRECTORY}src/i18n/translations/${locale}.json`, 'utf8')),
+    ]),
   );
 }
