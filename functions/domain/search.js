@@ -8,7 +8,7 @@ const MAX_TERM_LENGTH = 12;
 const MAX_TERM_COUNT = 600;
 const MAX_FILTER_TERM_COUNT = 6;
 const MAX_LEADING_READ_COUNT = 3;
-// Every searchable record has this term, so suggestions use the index of the search queries.
+// Every searchable record has this term, so location suggestions use the index of the search queries.
 const MATCH_ALL_TERM = '*';
 const LEADING_WORD_COUNT = 2;
 const LEADING_ARTICLE_PATTERN = /^(the|an?) /;
@@ -47,20 +47,35 @@ export function omitSearchFields({ search_terms, search_term_map, ...record }) {
 
 /**
  * Returns SDK-neutral queries whose limits sum to at most `limit`. Pass their results to rankMatches.
+ * The others add no name match unless the first query reaches its limit. When the first one is empty,
+ * its `fallback` finds the locations that the text names together with a city or a show.
  *
  * @param state the required state of a location, or null for any
  */
 export function planCollectionQueries(collection, text, options = {}) {
   const { limit = SEARCH_READ_LIMITS[collection], state = 'published' } = options;
-  const stateFilters = collection === 'locations' && state ? [['state', '==', state]] : [];
+  const isLocationSearch = collection === 'locations';
+  const stateFilters = isLocationSearch && state ? [['state', '==', state]] : [];
   const createOrderedQuery = (term, queryLimit) => ({
     collection,
     filters: [...stateFilters, ['search_terms', 'array-contains', term]],
     orderBy: POPULARITY_ORDER,
     limit: queryLimit,
   });
+  // Equality filters on the map need no composite index, and therefore cannot be ordered.
+  const createUnorderedQuery = (queryTerms, queryLimit) => ({
+    collection,
+    filters: [
+      ...stateFilters,
+      ...queryTerms.map((term) => [`search_term_map.${term}`, '==', true]),
+    ],
+    orderBy: null,
+    limit: queryLimit,
+  });
   if (text.trim() === '') {
-    return [createOrderedQuery(MATCH_ALL_TERM, limit)];
+    return isLocationSearch
+      ? [createOrderedQuery(MATCH_ALL_TERM, limit)]
+      : [{ collection, filters: [], orderBy: ['location_count', 'desc'], limit }];
   }
   const terms = getQueryTokens(text)
     .map((token) => getPrefixes(token).at(-1))
@@ -70,18 +85,29 @@ export function planCollectionQueries(collection, text, options = {}) {
     return [];
   }
   const leadingLimit = Math.min(MAX_LEADING_READ_COUNT, Math.floor(limit / 4));
-  const unorderedLimit = terms.length > 1 ? Math.ceil((limit - leadingLimit) / 2) : 0;
+  const unorderedLimit = Math.ceil((limit - leadingLimit) / (terms.length > 1 ? 2 : 3));
+  const hasFallback = isLocationSearch && terms.length > 1 && limit > 1;
   return [
+    {
+      ...createUnorderedQuery(terms, unorderedLimit),
+      // An empty result is billed as one read.
+      fallback: hasFallback ? createUnorderedQuery([terms[0]], limit - 1) : null,
+    },
     createOrderedQuery(terms[0], limit - leadingLimit - unorderedLimit),
     createOrderedQuery(getLeadingWordsTerm(text), leadingLimit),
-    // Equality filters on the map need no composite index, and therefore cannot be ordered.
-    {
-      collection,
-      filters: [...stateFilters, ...terms.map((term) => [`search_term_map.${term}`, '==', true])],
-      orderBy: null,
-      limit: unorderedLimit,
-    },
   ].filter((query) => query.limit > 0);
+}
+
+/** Runs the queries of a plan that can add a match. `runQuery` resolves to a query's records. */
+export async function runSearchPlan([firstQuery, ...otherQueries], runQuery) {
+  if (!firstQuery) {
+    return [];
+  }
+  const records = await runQuery(firstQuery);
+  if (records.length === firstQuery.limit) {
+    return records.concat(...(await Promise.all(otherQueries.map(runQuery))));
+  }
+  return records.length === 0 && firstQuery.fallback ? runQuery(firstQuery.fallback) : records;
 }
 
 // Records are immutable, and the cached ones are matched again on every keystroke.
@@ -107,7 +133,8 @@ function getMatchTexts(record) {
 function createScorer(text) {
   const query = normalizeText(text);
   if (query === '') {
-    return () => (text.trim() === '' ? MATCH_SCORES.name : MATCH_SCORES.none);
+    return ({ location_count }) =>
+      text.trim() === '' && location_count !== 0 ? MATCH_SCORES.name : MATCH_SCORES.none;
   }
   const prefixes = getQueryTokens(text).map((token) => ` ${token}`);
   return (record) => {

@@ -8,6 +8,7 @@ import {
   buildSearchFields,
   planCollectionQueries,
   rankMatches,
+  runSearchPlan,
   SEARCH_READ_LIMITS,
 } from './search.js';
 
@@ -99,4 +100,31 @@ test('plans at most 30 reads for any text', () => {
     assert.ok(sumBy(queries, 'limit') <= 30);
     assert.ok(queries.every(({ filters, limit }) => limit > 0 && filters.length <= 7));
   }
+});
+
+test('runs the ordered queries only when the unordered one reaches its limit', async () => {
+  const records = [
+    ...times(20, (index) => createRecord(`Street ${index}`, { popularity: index })),
+    createRecord('Louvre', { city: 'Paris' }),
+  ];
+  const cases = [
+    ['louvre', 1, 'Louvre'],
+    ['paris louvre', 2, 'Louvre'],
+    ['street', 3, 'Street 19'],
+    ['unknown', 1, undefined],
+    ['?', 0, undefined],
+  ];
+  for (const [text, ...expected] of cases) {
+    let queryCount = 0;
+    const results = await runSearchPlan(planCollectionQueries('locations', text), async (query) => {
+      queryCount += 1;
+      return runQuery(records, query);
+    });
+    assert.deepEqual([queryCount, rankMatches(results, text)[0]?.name], expected, text);
+  }
+});
+
+test('suggests no show without a published location', () => {
+  const shows = [0, 1].map((count) => createRecord(`Show ${count}`, { location_count: count }));
+  assert.deepEqual(rankMatches(shows, ''), [shows[1]]);
 });

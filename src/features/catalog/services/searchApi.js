@@ -1,6 +1,5 @@
-import { omitSearchFields } from '@setward/domain/search';
+import { omitSearchFields, runSearchPlan } from '@setward/domain/search';
 import { decodeTile } from '@setward/domain/tiles';
-import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 import { api, assertOnline, toQueryResult } from '../../../sync/api';
 import { getTileCacheKey } from '../catalogSpecs';
@@ -13,18 +12,6 @@ function getResultsCacheKey(collection) {
 
 function toSpec({ collection, filters, orderBy, limit }) {
   return { collection, where: filters, orderBy: orderBy ? [orderBy] : [], limit };
-}
-
-/** The unordered query runs first: a result below its limit already holds every matching name. */
-async function runQueries(backend, queries) {
-  const records = [];
-  for (const query of sortBy(queries, ({ orderBy }) => Boolean(orderBy))) {
-    records.push(...(await backend.getRecords(toSpec(query))));
-    if (records.length > 0 && records.length < query.limit) {
-      break;
-    }
-  }
-  return records;
 }
 
 async function storeResults(cache, collection, records) {
@@ -44,7 +31,8 @@ export const { useSearchCollectionQuery, useGetStoredRecordsQuery } = api.inject
       queryFn: ({ collection, queries }, { extra: { backend, cache }, getState }) =>
         toQueryResult(async () => {
           assertOnline(getState());
-          const records = (await runQueries(backend, queries)).map(omitSearchFields);
+          const runQuery = (query) => backend.getRecords(toSpec(query));
+          const records = (await runSearchPlan(queries, runQuery)).map(omitSearchFields);
           storeResults(
             cache,
             collection,
