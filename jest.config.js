@@ -25,6 +25,7 @@ function createProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    fakeTimers: { enableGlobally: true },
     roots: ['<rootDir>/src'],
     setupFilesAfterEnv: ['<rootDir>/src/testing/setupJest.js'],
     transform: { '\\.mjs$': 'babel-jest' },
