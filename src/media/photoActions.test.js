@@ -4,7 +4,6 @@ import { showToast } from '../ui/toast';
 import { discardPhotos, pickPhotos, uploadPhoto } from './photoActions';
 import { createTestPhotoFiles } from './testing/createTestPhotoFiles';
 
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },

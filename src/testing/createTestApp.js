@@ -1,5 +1,5 @@
 import { buildAccountDocuments } from '@setward/domain/users';
-import { act, render } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import App from '../App';
 import { navigateTo } from '../core/navigation';
 import { createAlertAdapters } from '../features/alerts/testing/createAlertAdapters';
@@ -63,4 +63,16 @@ export async function renderApp(app, name, params) {
     await act(async () => app.store.dispatch(navigateTo(name, params)));
     await advanceTime(500);
   }
+}
+
+/** Runs three rounds of timers, with the renders and effects that each round causes. */
+export async function settleApp() {
+  for (const durationMs of [100, 100, 300]) {
+    await advanceTime(durationMs);
+  }
+}
+
+export function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  return settleApp();
 }

@@ -8,6 +8,8 @@ import {
   createTestApp,
   renderApp,
   TEST_UID,
+  pressButton,
+  settleApp,
 } from '../../testing/createTestApp';
 import { onboardingCompleted } from '../onboarding/onboardingSlice';
 import { updateProfile } from './accountCommands';
@@ -15,7 +17,6 @@ import { requireAccount } from './requireAccount';
 import { SIGN_IN_FLOW_LIFETIME_MS } from './sessionSlice';
 import { SIGN_IN_TIMEOUT_MS } from './signInActions';
 
-jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('firebase/auth', () => require('./testing/firebaseAuthMock'));
 
 const EMAIL = 'alex@setward.test';
@@ -28,19 +29,8 @@ let app;
 const getUid = () => selectUid(app.store.getState());
 const getWrittenFields = () => backend.writeChange.mock.calls.map(([{ fields }]) => fields);
 
-async function settleApp() {
-  await advanceTime(100);
-  await advanceTime(100);
-  await advanceTime(100);
-}
-
 async function dispatchAction(action) {
   await act(async () => app.store.dispatch(action));
-  await settleApp();
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
   await settleApp();
 }
 

@@ -9,6 +9,7 @@ import {
   createTestApp,
   renderApp,
   TEST_UID,
+  pressButton,
 } from '../../testing/createTestApp';
 import { selectDrafts } from './communitySelectors';
 import { createPostRecord } from './testing/createPostRecord';
@@ -21,11 +22,6 @@ async function openScreen(name, params, records, userFields) {
   const app = await createTestApp({ backend });
   await renderApp(app, name, params);
   return { ...app, backend };
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(500);
 }
 
 test('Recent folds long text, and holds a new post back until pull to refresh', async () => {

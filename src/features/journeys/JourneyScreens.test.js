@@ -6,10 +6,8 @@ import range from 'lodash/range';
 import { createNetworkMonitor } from '../../adapters/createNetworkMonitor';
 import { createAppError } from '../../core/errors';
 import { navigationRef } from '../../core/navigation';
-import { advanceTime, renderApp, TEST_UID } from '../../testing/createTestApp';
-import { createPlanApp, getStopIds, pressButton } from '../routes/testing/createPlanApp';
-
-jest.mock('expo-crypto', () => require('node:crypto'));
+import { advanceTime, renderApp, TEST_UID, pressButton } from '../../testing/createTestApp';
+import { createPlanApp, getStopIds } from '../routes/testing/createPlanApp';
 
 const AREA = {
   id: 'area-1',

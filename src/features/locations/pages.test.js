@@ -1,6 +1,6 @@
 import { locationFieldsSchema, showFieldsSchema } from '@setward/domain/schemas/catalog';
 import { toLocationSummary, toShowSummary } from '@setward/domain/summaries';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { navigateTo } from '../../core/navigation';
 import { createAppError } from '../../core/errors';
 import { i18n } from '../../i18n/i18n';
@@ -9,6 +9,7 @@ import {
   createMemberBackend,
   createTestApp,
   renderApp,
+  pressButton,
 } from '../../testing/createTestApp';
 
 const LOCATION = {
@@ -61,11 +62,6 @@ function createBackend(details) {
 
 async function rejectRequest() {
   throw createAppError('unavailable', null, 'The client is offline');
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(1000);
 }
 
 async function openScreen(app, name, params) {

@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS } from '@setward/domain/time';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createAppError } from '../../core/errors';
 import { navigationRef } from '../../core/navigation';
 import {
@@ -8,6 +8,7 @@ import {
   createTestApp,
   renderApp,
   TEST_UID,
+  pressButton,
 } from '../../testing/createTestApp';
 import { selectIsPremium } from './premiumSelectors';
 import { operationRequested, selectPurchaseState } from './purchaseSlice';
@@ -29,11 +30,6 @@ function createAdapters(userFields) {
   };
   backend.callFunction = async (name, data) => handlers[name]?.(data) ?? {};
   return { handlers, backend, billingGateway: createTestBillingGateway() };
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(100);
 }
 
 async function runOperation({ store }, operation) {

@@ -3,12 +3,16 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import range from 'lodash/range';
 import { Linking } from 'react-native';
 import { navigationRef } from '../../core/navigation';
-import { advanceTime, createTestApp, renderApp, TEST_UID } from '../../testing/createTestApp';
+import {
+  advanceTime,
+  createTestApp,
+  renderApp,
+  TEST_UID,
+  pressButton,
+} from '../../testing/createTestApp';
 import { addStop, editRoute } from './routeActions';
 import { selectEditableRoutes } from './routeSelectors';
-import { createPlanApp, getStopIds, LOCATIONS, pressButton } from './testing/createPlanApp';
-
-jest.mock('expo-crypto', () => require('node:crypto'));
+import { createPlanApp, getStopIds, LOCATIONS } from './testing/createPlanApp';
 
 const ROUTE_ID = 'route-1';
 

@@ -1,6 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 import range from 'lodash/range';
-import { advanceTime, createMemberBackend, createTestApp } from '../../../testing/createTestApp';
+import { createMemberBackend, createTestApp } from '../../../testing/createTestApp';
 import { storeLocationSummary } from '../../catalog/savedPages';
 
 /** "Stop 1" to "Stop 12", 1.1 km apart on one meridian. */
@@ -32,9 +31,4 @@ export async function createPlanApp(records, adapters) {
   LOCATIONS.forEach((location) => app.store.dispatch(storeLocationSummary(location)));
   backend.callFunction.mockClear();
   return { ...app, backend };
-}
-
-export async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(500);
 }
