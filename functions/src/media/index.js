@@ -1,2 +1,2 @@
-export { removeReplacedAvatar } from './removeReplacedAvatar.js';
+export { onProfileUpdated } from './onProfileUpdated.js';
 export { createUploadUrl, removeUpload } from './uploads.js';

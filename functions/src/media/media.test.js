@@ -6,7 +6,7 @@ import { parseSettings } from '../settings.js';
 import { createMemberDocuments } from '../testing/createMemberDocuments.js';
 import { createTestServices, runCallable } from '../testing/createTestServices.js';
 import { startHttpServer } from '../testing/startHttpServer.js';
-import { removeReplacedAvatar } from './removeReplacedAvatar.js';
+import { onProfileUpdated } from './onProfileUpdated.js';
 import { createUploadUrl, removeUpload, UPLOAD_LIMIT } from './uploads.js';
 
 const PUBLIC_URL = 'https://media.setward.test';
@@ -98,7 +98,7 @@ test("removeUpload deletes only the caller's files", async (testContext) => {
   assert.deepEqual(getRequestLines(), [`DELETE /bucket/${OWN_PATH}`]);
 });
 
-test("removeReplacedAvatar deletes only the profile's own previous avatar", async (testContext) => {
+test("onProfileUpdated deletes only the profile's own previous avatar", async (testContext) => {
   const { services, getRequestLines } = await createContext(testContext);
   const toSnapshot = (path) => new Map([['avatar_url', path && `${PUBLIC_URL}/${path}`]]);
   for (const [previousPath, nextPath] of [
@@ -108,12 +108,35 @@ test("removeReplacedAvatar deletes only the profile's own previous avatar", asyn
     [OWN_PATH, null],
     ['users/ana/avatars/b.jpg', null],
   ]) {
-    await removeReplacedAvatar.run(services, {
+    await onProfileUpdated.run(services, {
       params: { uid: 'ana' },
       data: { before: toSnapshot(previousPath), after: toSnapshot(nextPath) },
     });
   }
   assert.deepEqual(getRequestLines(), ['DELETE /bucket/users/ana/avatars/b.jpg']);
+});
+
+test("onProfileUpdated clears an avatar_url that is not the user's upload", async (testContext) => {
+  const { services } = await createContext(testContext);
+  await createMemberDocuments(services, 'ana');
+  const reference = services.db.doc('profiles/ana');
+  async function writeAvatarUrl(url) {
+    const before = await reference.get();
+    await reference.update({ avatar_url: url });
+    return { params: { uid: 'ana' }, data: { before, after: await reference.get() } };
+  }
+  async function assertUrlAfterEvent(event, expectedUrl) {
+    await onProfileUpdated.run(services, event);
+    assert.equal((await reference.get()).get('avatar_url'), expectedUrl);
+  }
+
+  const otherHostEvent = await writeAvatarUrl('https://other.test/users/ana/avatars/a.jpg');
+  await assertUrlAfterEvent(otherHostEvent, null);
+  await assertUrlAfterEvent(await writeAvatarUrl(`${PUBLIC_URL}/users/ben/avatars/a.jpg`), null);
+
+  const ownUrl = `${PUBLIC_URL}/users/ana/avatars/a.jpg`;
+  await assertUrlAfterEvent(await writeAvatarUrl(ownUrl), ownUrl);
+  await assertUrlAfterEvent(otherHostEvent, ownUrl);
 });
 
 test('removeUserFiles rejects when the server refuses the listing', async (testContext) => {
