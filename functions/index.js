@@ -6,10 +6,46 @@ import { parseSettings } from './src/settings.js';
 // One JSON object holds the confidential settings, so that each of them can be absent.
 const secrets = defineJsonSecret('SETWARD_SECRETS');
 
-const functions = createFunctions(
-  () => createAdapters(parseSettings({ ...process.env, ...secrets.value() })),
-  { secrets: [secrets] },
-);
-
-// The Functions runtime loads this module with require(), which returns this export's value.
-export { functions as 'module.exports' };
+// The deployed runtime loads this module with import(), so each function needs a named export.
+export const {
+  checkNearbyAlerts,
+  createUploadUrl,
+  deleteAccount,
+  ensureUser,
+  expireJourneys,
+  expireShowDetails,
+  exportAccountData,
+  finishAccountDeletions,
+  generateJourney,
+  getShowDetails,
+  listReports,
+  listSuspendedMembers,
+  onBlockCreated,
+  onFollowWritten,
+  onPostWritten,
+  onProfileUpdated,
+  onReportCreated,
+  openLink,
+  preparePurchase,
+  publishPost,
+  receiveAppStoreNotification,
+  receiveAppleCallback,
+  receivePlayNotification,
+  redeemAppleHandle,
+  redeemSignInCode,
+  registerPushToken,
+  removeUpload,
+  requestSignInLink,
+  resolveReport,
+  saveLocation,
+  saveRoute,
+  searchTmdbShows,
+  setLocationState,
+  setMemberSuspension,
+  unregisterPushToken,
+  verifyPurchase,
+} = createFunctions(() => createAdapters(parseSettings({ ...process.env, ...secrets.value() })), {
+  secrets: [secrets],
+  memory: '512MiB',
+  maxInstances: 10,
+});

@@ -16,4 +16,5 @@ const functions = createFunctions(() => {
   };
 });
 
+// The emulator loads this module with require(), which returns this export's value.
 export { functions as 'module.exports' };
