@@ -1,6 +1,12 @@
 // A camera is { center, zoom }. A size is { width, height } in density-independent pixels.
 import clamp from 'lodash/clamp.js';
-import { EARTH_RADIUS_METERS, getBoundsCenter, getLongitudeSpan, wrapLongitude } from './geo.js';
+import {
+  EARTH_RADIUS_METERS,
+  getBoundsCenter,
+  getLongitudeSpan,
+  RADIANS_PER_DEGREE,
+  wrapLongitude,
+} from './geo.js';
 import { MAX_MAP_ZOOM } from './tiles.js';
 import { projectPoint, TILE_SIZE_PIXELS } from './viewport.js';
 
@@ -18,7 +24,7 @@ export function unprojectPoint({ x, y }) {
 }
 
 export function getMetersPerPixel(lat, zoom) {
-  const parallelMeters = 2 * Math.PI * EARTH_RADIUS_METERS * Math.cos((lat * Math.PI) / 180);
+  const parallelMeters = 2 * Math.PI * EARTH_RADIUS_METERS * Math.cos(lat * RADIANS_PER_DEGREE);
   return parallelMeters / (TILE_SIZE_PIXELS * 2 ** zoom);
 }
 

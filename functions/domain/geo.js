@@ -2,7 +2,7 @@
 // west > east means that they cross the antimeridian.
 
 export const EARTH_RADIUS_METERS = 6_371_008.8;
-const RADIANS_PER_DEGREE = Math.PI / 180;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Returns the equivalent longitude in [-180, 180]. */
 export function wrapLongitude(lng) {

@@ -1,6 +1,9 @@
 import isPlainObject from 'lodash/isPlainObject.js';
 import mapValues from 'lodash/mapValues.js';
 
+/** Firestore's limit on the values of an `in` filter. */
+export const MAX_IN_FILTER_VALUE_COUNT = 30;
+
 /** Replaces every Firestore Timestamp and Date in `value` with epoch milliseconds. */
 export function toPlainValue(value) {
   if (typeof value !== 'object' || value === null) {

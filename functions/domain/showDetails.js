@@ -1,6 +1,14 @@
 import { DAY_MS } from './time.js';
 
 export const SHOW_CACHE_DURATION_MS = 7 * DAY_MS;
+export const EMPTY_SHOW_DETAILS = {
+  overview: '',
+  genres: [],
+  cast: [],
+  crew: [],
+  translations: {},
+  cached_at: null,
+};
 
 /** Returns whether getShowDetails would contact TMDB for this show record. */
 export function areShowDetailsStale(show, nowMs) {

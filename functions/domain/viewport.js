@@ -1,10 +1,10 @@
-import { wrapLongitude } from './geo.js';
+import { RADIANS_PER_DEGREE, wrapLongitude } from './geo.js';
 
 export const TILE_SIZE_PIXELS = 256;
 
 /** Returns Web Mercator coordinates in [0, 1], from the north-west corner. */
 export function projectPoint({ lat, lng }) {
-  const y = 0.5 - Math.atanh(Math.sin((lat * Math.PI) / 180)) / (2 * Math.PI);
+  const y = 0.5 - Math.atanh(Math.sin(lat * RADIANS_PER_DEGREE)) / (2 * Math.PI);
   return { x: lng / 360 + 0.5, y: Math.min(1, Math.max(0, y)) };
 }
 

@@ -1,6 +1,4 @@
-import { EARTH_RADIUS_METERS, wrapLongitude } from '../geo.js';
-
-const RADIANS_PER_DEGREE = Math.PI / 180;
+import { EARTH_RADIUS_METERS, RADIANS_PER_DEGREE, wrapLongitude } from '../geo.js';
 
 /** Returns the point `distanceMeters` from `point`, on a bearing measured clockwise from north. */
 export function offsetPoint(point, distanceMeters, bearingDegrees = 0) {

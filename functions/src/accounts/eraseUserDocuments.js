@@ -1,8 +1,8 @@
+import { MAX_IN_FILTER_VALUE_COUNT } from '@setward/domain/records';
 import chunk from 'lodash/chunk.js';
 import { DELETED_USER_ID, queryUserData, USER_DATA_TABLE } from './userDataTable.js';
 
 export const PAGE_SIZE = 300;
-const MAX_IN_FILTER_VALUES = 30;
 
 /** Calls `processPage(references)`, which must make them stop matching, until `query` is empty. */
 async function drainQuery(query, processPage) {
@@ -20,7 +20,7 @@ function deleteDocuments(db, references) {
 }
 
 async function deleteReportsAbout(db, targetReferences) {
-  for (const references of chunk(targetReferences, MAX_IN_FILTER_VALUES)) {
+  for (const references of chunk(targetReferences, MAX_IN_FILTER_VALUE_COUNT)) {
     const targetIds = references.map(({ id }) => id);
     await drainQuery(db.collection('reports').where('target_id', 'in', targetIds), (reports) =>
       deleteDocuments(db, reports),

@@ -5,8 +5,9 @@ import compact from 'lodash/compact.js';
 import countBy from 'lodash/countBy.js';
 import orderBy from 'lodash/orderBy.js';
 import uniqBy from 'lodash/uniqBy.js';
+import { queryTargetReports } from '../community/queryTargetReports.js';
 import { defineCallable } from '../core/defineCallable.js';
-import { queryTargetReports, readReportTarget } from './reportTargets.js';
+import { readReportTarget } from './reportTargets.js';
 
 export const REPORT_PAGE_SIZE = 20;
 // The queue starts with what has waited longest, and the history with what is most recent.

@@ -1,12 +1,8 @@
 import { getPlanLocationIds } from '@setward/domain/journeys';
-import { toRecord } from '@setward/domain/records';
 import { toLocationSummary } from '@setward/domain/summaries';
 import pick from 'lodash/pick.js';
+import { readRecord } from '../core/readRecord.js';
 import { readMember } from './readMember.js';
-
-async function readRecord(db, collection, id) {
-  return toRecord(await db.collection(collection).doc(id).get());
-}
 
 /** A journey is private, so curators get the model's text and nothing about its owner. */
 async function readJourneyText(db, { title, plan }) {
@@ -47,11 +43,4 @@ const TARGET_READERS = {
 /** Resolves to the reported content, or null when deleted, and the `member` who wrote it, if any. */
 export function readReportTarget(db, { target_type, target_id }) {
   return TARGET_READERS[target_type](db, target_id);
-}
-
-export function queryTargetReports(db, { target_type, target_id }) {
-  return db
-    .collection('reports')
-    .where('target_type', '==', target_type)
-    .where('target_id', '==', target_id);
 }

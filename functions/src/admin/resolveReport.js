@@ -1,10 +1,10 @@
 import { toRecord } from '@setward/domain/records';
 import { resolveReportSchema } from '@setward/domain/schemas/admin';
 import maxBy from 'lodash/maxBy.js';
+import { queryTargetReports } from '../community/queryTargetReports.js';
 import { recomputePostState } from '../community/recomputePostState.js';
 import { createError } from '../core/createError.js';
 import { defineCallable } from '../core/defineCallable.js';
-import { queryTargetReports } from './reportTargets.js';
 
 const CLEARED_PROFILE_FIELDS = { display_name: '', bio: '', avatar_url: null };
 

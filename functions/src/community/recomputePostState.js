@@ -1,4 +1,5 @@
 import { getPostState } from '@setward/domain/community';
+import { queryTargetReports } from './queryTargetReports.js';
 
 /**
  * Derives a post's `state` from its reports and writes it. It reads and then writes, so call it
@@ -13,11 +14,7 @@ export async function recomputePostState({ db }, transaction, postId, pendingSta
     return null;
   }
   const reports = await transaction.get(
-    db
-      .collection('reports')
-      .where('target_type', '==', 'post')
-      .where('target_id', '==', postId)
-      .select('state'),
+    queryTargetReports(db, { target_type: 'post', target_id: postId }).select('state'),
   );
   const state = getPostState(
     reports.docs.map((report) => pendingStates[report.id] ?? report.get('state')),

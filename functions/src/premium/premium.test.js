@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { mock, test } from 'node:test';
-import { toRecord } from '@setward/domain/records';
 import { DAY_MS } from '@setward/domain/time';
 import { z } from 'zod';
 import { createPurchaseVerifiers } from '../adapters/createPurchaseVerifiers.js';
+import { readRecord } from '../core/readRecord.js';
 import { createMemberDocuments } from '../testing/createMemberDocuments.js';
 import { createTestServices, runCallable } from '../testing/createTestServices.js';
 import { preparePurchase, receivePlayNotification, verifyPurchase } from './index.js';
@@ -22,7 +22,7 @@ async function createFixture(context, subscriptionOptions) {
   const callFunction = (callable, uid, data) =>
     runCallable(callable, services, { platform: 'android', ...data }, { uid });
   const getAccountToken = async (uid) => (await callFunction(preparePurchase, uid)).account_token;
-  const getUser = async (uid = BUYER_ID) => toRecord(await services.db.doc(`users/${uid}`).get());
+  const getUser = (uid = BUYER_ID) => readRecord(services.db, 'users', uid);
   const subscription = { accountToken: await getAccountToken(BUYER_ID), ...subscriptionOptions };
   play.subscriptions.token = subscription;
   return {

@@ -1,10 +1,10 @@
-import { toRecord } from '@setward/domain/records';
 import { idSchema } from '@setward/domain/schemas/common';
 import { localizeShow } from '@setward/domain/showDetails';
 import compact from 'lodash/compact.js';
 import upperFirst from 'lodash/upperFirst.js';
 import pTimeout from 'p-timeout';
 import { z } from 'zod';
+import { readRecord } from '../core/readRecord.js';
 
 // A Hosting rewrite keeps the function's name in the path; the function's own URL removes it.
 const PATH_PATTERN = /^(?:\/openLink)?\/(?<route>[a-z-]+)(?:\/(?<id>[^/]+))?\/?$/;
@@ -13,16 +13,14 @@ const READ_TIMEOUT_MS = 8000;
 const signInParameterSchema = z.string().min(1).max(320);
 const signInQuerySchema = z.object({ email: signInParameterSchema, code: signInParameterSchema });
 
-async function readRecord(db, collection, id) {
+async function readLinkTarget(db, collection, id) {
   return idSchema.safeParse(id).success
-    ? toRecord(
-        await pTimeout(db.collection(collection).doc(id).get(), { milliseconds: READ_TIMEOUT_MS }),
-      )
+    ? pTimeout(readRecord(db, collection, id), { milliseconds: READ_TIMEOUT_MS })
     : null;
 }
 
 async function loadLocationPage({ db, locale, t }, { id }) {
-  const location = await readRecord(db, 'locations', id);
+  const location = await readLinkTarget(db, 'locations', id);
   if (location?.state !== 'published') {
     return null;
   }
@@ -47,7 +45,7 @@ async function loadLocationPage({ db, locale, t }, { id }) {
 }
 
 async function loadShowPage({ db, locale, t }, { id }) {
-  const show = await readRecord(db, 'shows', id);
+  const show = await readLinkTarget(db, 'shows', id);
   if (!show) {
     return null;
   }

@@ -1,3 +1,4 @@
+import { EMPTY_SHOW_DETAILS } from '@setward/domain/showDetails';
 import { DAY_MS } from '@setward/domain/time';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
 import { updateShow } from '../catalog/updateShow.js';
@@ -22,12 +23,7 @@ export const expireShowDetails = defineTrigger({
     for (const snapshot of snapshots) {
       await updateShow(services, snapshot.id, {
         poster_url: getCatalogPosterUrl(services.settings, snapshot.data()),
-        overview: '',
-        genres: [],
-        cast: [],
-        crew: [],
-        translations: {},
-        cached_at: null,
+        ...EMPTY_SHOW_DETAILS,
       });
     }
   },
