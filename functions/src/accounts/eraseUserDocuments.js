@@ -19,23 +19,25 @@ function deleteDocuments(db, references) {
   return references.reduce((batch, reference) => batch.delete(reference), db.batch()).commit();
 }
 
-async function deleteReportsAbout(db, targetReferences) {
+// The client chooses post and journey ids, so an id can equal that of another user's target.
+async function deleteTargetReports(db, targetType, targetReferences) {
+  const query = db.collection('reports').where('target_type', '==', targetType);
   for (const references of chunk(targetReferences, MAX_IN_FILTER_VALUE_COUNT)) {
     const targetIds = references.map(({ id }) => id);
-    await drainQuery(db.collection('reports').where('target_id', 'in', targetIds), (reports) =>
+    await drainQuery(query.where('target_id', 'in', targetIds), (reports) =>
       deleteDocuments(db, reports),
     );
   }
 }
 
-async function erasePage(db, { field, isReportable, isRetained }, references) {
+async function erasePage(db, { field, targetType, isRetained }, references) {
   if (isRetained) {
     await Promise.all(references.map((reference) => reference.update(field, DELETED_USER_ID)));
     return;
   }
   // Reports go first: after an interruption they can be found only through their targets.
-  if (isReportable) {
-    await deleteReportsAbout(db, references);
+  if (targetType) {
+    await deleteTargetReports(db, targetType, references);
   }
   await deleteDocuments(db, references);
 }

@@ -6,6 +6,7 @@ import difference from 'lodash/difference.js';
 import range from 'lodash/range.js';
 import { globSync } from 'tinyglobby';
 import { createMemberDocuments } from '../testing/createMemberDocuments.js';
+import { createReports } from '../testing/createReports.js';
 import { createTestServices, runCallable } from '../testing/createTestServices.js';
 import { findDocumentPaths } from '../testing/findDocumentPaths.js';
 import { deleteAccount, FINAL_PASS_DELAY_MS, finishAccountDeletions } from './accountDeletion.js';
@@ -40,8 +41,12 @@ function buildDocuments(uid, peerUid) {
     [`posts/post-${uid}`]: { author_id: uid },
     [`follows/${uid}_${peerUid}`]: { follower_id: uid, followee_id: peerUid },
     [`blocks/${uid}_${peerUid}`]: { blocker_id: uid, blocked_id: peerUid },
-    [`reports/${uid}_${peerUid}`]: { reporter_id: uid, target_id: peerUid },
-    [`reports/${uid}_post-${peerUid}`]: { reporter_id: uid, target_id: `post-${peerUid}` },
+    [`reports/${uid}_${peerUid}`]: { reporter_id: uid, target_type: 'profile', target_id: peerUid },
+    [`reports/${uid}_post-${peerUid}`]: {
+      reporter_id: uid,
+      target_type: 'post',
+      target_id: `post-${peerUid}`,
+    },
     [`alert_logs/${uid}_L1`]: owned,
     [`quotas/${uid}`]: { journeys: [] },
     [`push_tokens/token-${uid}`]: { ...owned, token: 'secret' },
@@ -105,6 +110,21 @@ test('deleteAccount leaves the uid only in deletions, and keeps unrelated docume
   await assert.rejects(runCallable(ensureUser, services, { locale: 'en' }, { uid: UID }), {
     details: { reason: 'account_deleted' },
   });
+});
+
+test("deleteAccount keeps the reports about another user's target with an equal id", async () => {
+  const services = await createServices();
+  await writeDocuments(services.db, { [`journeys/${OTHER_UID}`]: { user_id: UID } });
+  const reportIds = [
+    ...(await createReports(services, 'profile', OTHER_UID, ['spam'])),
+    ...(await createReports(services, 'post', UID, ['spam'])),
+  ];
+
+  await runCallable(deleteAccount, services, {}, { uid: UID });
+
+  for (const id of reportIds) {
+    assert.ok((await services.db.doc(`reports/${id}`).get()).exists, id);
+  }
 });
 
 test('finishAccountDeletions repeats failed steps and removes late writes', async (t) => {
