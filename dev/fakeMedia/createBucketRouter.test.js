@@ -1,19 +1,18 @@
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
+import { createServer } from 'node:http';
 import { test } from 'node:test';
 import express from 'express';
 import { createMediaStore } from '../../functions/src/adapters/createMediaStore.js';
 import { parseSettings } from '../../functions/src/settings.js';
+import { listenOnLoopback } from '../../functions/src/testing/listenOnLoopback.js';
 import { createBucketRouter } from './createBucketRouter.js';
 
 const BYTE_COUNT = 290;
 
 async function startBucket(testContext) {
   const application = express();
-  const server = application.listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  testContext.after(() => server.close().closeAllConnections());
-  const bucketUrl = `http://127.0.0.1:${server.address().port}/bucket`;
+  const port = await listenOnLoopback(testContext, createServer(application));
+  const bucketUrl = `http://127.0.0.1:${port}/bucket`;
   const settings = parseSettings({
     MEDIA_ENDPOINT: bucketUrl,
     MEDIA_PUBLIC_URL: bucketUrl,

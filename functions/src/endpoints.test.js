@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { z } from 'zod';
 import * as endpoints from './endpoints.js';
-import { createTestServices, runCallable } from './testing/createTestServices.js';
+import { createTestServices, CURATOR, runCallable } from './testing/createTestServices.js';
 
 const EXPECTED_ACCESS = {
   public: [
@@ -23,7 +23,6 @@ const EXPECTED_ACCESS = {
   ],
 };
 const MEMBER = { uid: 'member-1' };
-const CURATOR = { uid: 'curator-1', claims: { curator: true } };
 const OVERSIZED_TEXT = 'x'.repeat(200_000);
 const OVERSIZED_VALUES = [OVERSIZED_TEXT, [OVERSIZED_TEXT], Array(5000).fill('x')];
 

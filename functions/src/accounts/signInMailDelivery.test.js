@@ -5,6 +5,7 @@ import { test } from 'node:test';
 import { createSmtpServer } from '../../../dev/fakeMail/createSmtpServer.js';
 import { createMailer } from '../adapters/createMailer.js';
 import { createTestServices, runCallable } from '../testing/createTestServices.js';
+import { listenOnLoopback } from '../testing/listenOnLoopback.js';
 import { ADDRESS_LIMIT, redeemSignInCode, requestSignInLink } from './emailSignIn.js';
 
 const MAIL_FROM = 'hello@setward.test';
@@ -12,15 +13,9 @@ const EMAIL = 'robin+film@setward.test';
 const STALL_TIMEOUT_MS = 50;
 const MAIL_NOT_SENT = { code: 'unavailable', details: { reason: 'mail_not_sent' } };
 
-async function startServer(testContext, server, port = 0) {
-  await once(server.listen(port, '127.0.0.1'), 'listening');
-  testContext.after(() => server.close());
-  return server.address().port;
-}
-
 /** Returns the sign-in callables, with the production mailer connected to `server`. */
 async function createFixture(testContext, server, timeoutMs) {
-  const port = await startServer(testContext, server);
+  const port = await listenOnLoopback(testContext, server);
   const mailer = createMailer({ SMTP_URL: `smtp://127.0.0.1:${port}`, MAIL_FROM }, timeoutMs);
   const services = createTestServices({ mailer });
   return {
@@ -54,7 +49,7 @@ test('a stopped SMTP server costs neither the previous code nor ADDRESS_LIMIT', 
   }
   assert.ok((await redeemMail(messages[0])).custom_token);
 
-  await startServer(t, server, port);
+  await listenOnLoopback(t, server, port);
   await requestMail();
   assert.ok((await redeemMail(messages[1])).custom_token);
 });

@@ -6,13 +6,12 @@ import { CATALOG_LIMITS } from '@setward/domain/schemas/catalog';
 import { createTmdbClient } from '../adapters/createTmdbClient.js';
 import { checkNearbyAlerts } from '../alerts/index.js';
 import { createMemberDocuments } from '../testing/createMemberDocuments.js';
-import { createTestServices, runCallable } from '../testing/createTestServices.js';
+import { createTestServices, CURATOR, runCallable } from '../testing/createTestServices.js';
 import { publishLocations } from '../testing/publishLocations.js';
 import { readPinNames, readRecords } from '../testing/readCatalog.js';
 import { startHttpServer } from '../testing/startHttpServer.js';
 import * as callables from './index.js';
 
-const CURATOR = { uid: 'curator-1', claims: { curator: true } };
 const MEDIA_URL = 'https://media.test/';
 const FIELDS = { name: 'Old Lighthouse', lat: 58.5, lng: -6.26 };
 

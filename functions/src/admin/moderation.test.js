@@ -5,13 +5,11 @@ import { buildPost } from '../community/buildPost.js';
 import { onReportCreated, publishPost } from '../community/index.js';
 import { createMemberDocuments } from '../testing/createMemberDocuments.js';
 import { createReports } from '../testing/createReports.js';
-import { createTestServices, runCallable } from '../testing/createTestServices.js';
+import { createTestServices, CURATOR, runCallable } from '../testing/createTestServices.js';
 import { publishLocations } from '../testing/publishLocations.js';
 import * as callables from './index.js';
 import { REPORT_PAGE_SIZE } from './listReports.js';
 import { MEMBER_PAGE_SIZE } from './suspensions.js';
-
-const CURATOR = { uid: 'curator-1', claims: { curator: true } };
 
 async function createFixture() {
   const services = createTestServices();

@@ -5,24 +5,21 @@ import { createMediaStore } from '../adapters/createMediaStore.js';
 import { parseSettings } from '../settings.js';
 import { createMemberDocuments } from '../testing/createMemberDocuments.js';
 import { createTestServices, runCallable } from '../testing/createTestServices.js';
-import { startHttpServer } from '../testing/startHttpServer.js';
+import { MEDIA_PUBLIC_URL, startMediaServer } from '../testing/startMediaServer.js';
 import { onProfileUpdated } from './onProfileUpdated.js';
 import { createUploadUrl, removeUpload, UPLOAD_LIMIT } from './uploads.js';
 
-const PUBLIC_URL = 'https://media.setward.test';
 const OWN_PATH = 'users/ana/posts/photo-1.jpg';
 
 async function createContext(testContext, status = 204) {
-  const server = await startHttpServer(testContext, () => ({ status }));
-  const settings = parseSettings({
-    MEDIA_ENDPOINT: `${server.url}/bucket`,
-    MEDIA_PUBLIC_URL: PUBLIC_URL,
-    MEDIA_ACCESS_KEY_ID: 'key-id',
-    MEDIA_SECRET_ACCESS_KEY: 'secret',
-  });
+  const { mediaServer, mediaStore } = await startMediaServer(
+    testContext,
+    () => ({ status }),
+    '/bucket',
+  );
   return {
-    services: createTestServices({ mediaStore: createMediaStore(settings) }),
-    getRequestLines: () => server.requests.map(({ method, url }) => `${method} ${url}`),
+    services: createTestServices({ mediaStore }),
+    getRequestLines: () => mediaServer.requests.map(({ method, url }) => `${method} ${url}`),
   };
 }
 
@@ -38,7 +35,7 @@ test('createUploadUrl signs the length and type, and no checksum', async (testCo
   const { services } = await createContext(testContext);
   const reply = await requestUpload(services, OWN_PATH);
   const { pathname, searchParams } = new URL(reply.upload_url);
-  assert.equal(reply.url, `${PUBLIC_URL}/${OWN_PATH}`);
+  assert.equal(reply.url, `${MEDIA_PUBLIC_URL}/${OWN_PATH}`);
   assert.equal(pathname, `/bucket/${OWN_PATH}`);
   assert.equal(searchParams.get('X-Amz-SignedHeaders'), 'content-length;content-type;host');
   assert.equal(searchParams.get('X-Amz-Expires'), '300');
@@ -88,19 +85,19 @@ test("removeUpload deletes only the caller's files", async (testContext) => {
   const { services, getRequestLines } = await createContext(testContext);
   const removeUrl = (url) => runCallable(removeUpload, services, { url }, { uid: 'ana' });
   for (const url of [
-    `${PUBLIC_URL}/users/ben/posts/a.jpg`,
-    `${PUBLIC_URL}/users/ana/posts/../../ben/posts/a.jpg`,
-    `${PUBLIC_URL}.other.test/${OWN_PATH}`,
+    `${MEDIA_PUBLIC_URL}/users/ben/posts/a.jpg`,
+    `${MEDIA_PUBLIC_URL}/users/ana/posts/../../ben/posts/a.jpg`,
+    `${MEDIA_PUBLIC_URL}.other.test/${OWN_PATH}`,
   ]) {
     await assertReason(removeUrl(url), 'not_allowed');
   }
-  await removeUrl(`${PUBLIC_URL}/${OWN_PATH}`);
+  await removeUrl(`${MEDIA_PUBLIC_URL}/${OWN_PATH}`);
   assert.deepEqual(getRequestLines(), [`DELETE /bucket/${OWN_PATH}`]);
 });
 
 test("onProfileUpdated deletes only the profile's own previous avatar", async (testContext) => {
   const { services, getRequestLines } = await createContext(testContext);
-  const toSnapshot = (path) => new Map([['avatar_url', path && `${PUBLIC_URL}/${path}`]]);
+  const toSnapshot = (path) => new Map([['avatar_url', path && `${MEDIA_PUBLIC_URL}/${path}`]]);
   for (const [previousPath, nextPath] of [
     [null, 'users/ana/avatars/a.jpg'],
     ['users/ana/avatars/a.jpg', 'users/ana/avatars/a.jpg'],
@@ -132,9 +129,12 @@ test("onProfileUpdated clears an avatar_url that is not the user's upload", asyn
 
   const otherHostEvent = await writeAvatarUrl('https://other.test/users/ana/avatars/a.jpg');
   await assertUrlAfterEvent(otherHostEvent, null);
-  await assertUrlAfterEvent(await writeAvatarUrl(`${PUBLIC_URL}/users/ben/avatars/a.jpg`), null);
+  await assertUrlAfterEvent(
+    await writeAvatarUrl(`${MEDIA_PUBLIC_URL}/users/ben/avatars/a.jpg`),
+    null,
+  );
 
-  const ownUrl = `${PUBLIC_URL}/users/ana/avatars/a.jpg`;
+  const ownUrl = `${MEDIA_PUBLIC_URL}/users/ana/avatars/a.jpg`;
   await assertUrlAfterEvent(await writeAvatarUrl(ownUrl), ownUrl);
   await assertUrlAfterEvent(otherHostEvent, ownUrl);
 });

@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
+import { createServer } from 'node:http';
 import { after, test } from 'node:test';
 import { getShowId } from '@setward/domain/catalogIds';
 import express from 'express';
 import { updateShow } from '../catalog/updateShow.js';
 import { createTestServices } from '../testing/createTestServices.js';
+import { listenOnLoopback } from '../testing/listenOnLoopback.js';
 import { publishLocations } from '../testing/publishLocations.js';
 import { openLink } from './openLink.js';
 
@@ -41,14 +42,11 @@ const [draft] = await publishLocations(services, [{ ...POINT, name: 'Private Hou
 });
 await services.db.doc(`locations/${unpublishedLocation.id}`).update({ state: 'unpublished' });
 
-const server = express()
-  .use((request, response) => openLink.run(services, request, response))
-  .listen(0, '127.0.0.1');
-await once(server, 'listening');
-after(() => server.close().closeAllConnections());
+const application = express().use((request, response) => openLink.run(services, request, response));
+const port = await listenOnLoopback({ after }, createServer(application));
 
 async function fetchPage(path, language = 'en') {
-  const response = await fetch(`http://127.0.0.1:${server.address().port}${path}`, {
+  const response = await fetch(`http://127.0.0.1:${port}${path}`, {
     headers: { 'accept-language': language },
   });
   return { status: response.status, headers: response.headers, html: await response.text() };

@@ -6,6 +6,9 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { installAdminIndexGuard } from '../../../dev/indexGuard/installAdminIndexGuard.js';
 import { parseSettings } from '../settings.js';
 
+/** A caller for runCallable. */
+export const CURATOR = { uid: 'curator-1', claims: { curator: true } };
+
 installAdminIndexGuard();
 
 /**

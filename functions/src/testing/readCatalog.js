@@ -1,6 +1,5 @@
 import { toRecord } from '@setward/domain/records';
-import { planCollectionQueries, rankMatches } from '@setward/domain/search';
-import mapValues from 'lodash/mapValues.js';
+import { planCollectionQueries, rankMatches, runSearchPlan } from '@setward/domain/search';
 import { readNearbyPins } from '../catalog/readNearbyPins.js';
 
 export async function readRecords(db, collection) {
@@ -16,17 +15,22 @@ export async function readPinNames(db) {
   return names.sort();
 }
 
+async function runSearchQuery(db, { collection, filters, orderBy, limit }) {
+  const filtered = filters.reduce(
+    (query, filter) => query.where(...filter),
+    db.collection(collection),
+  );
+  const { docs } = await (orderBy ? filtered.orderBy(...orderBy) : filtered).limit(limit).get();
+  return docs.map(toRecord);
+}
+
 /** Runs the app's search plan with firebase-admin; returns `{ locations, shows, areas }`. */
 export async function searchCatalog(db, text) {
-  const results = { locations: [], shows: [], areas: [] };
-  const queries = Object.keys(results).flatMap((name) => planCollectionQueries(name, text));
-  for (const { collection, filters, orderBy, limit } of queries) {
-    const filtered = filters.reduce(
-      (query, filter) => query.where(...filter),
-      db.collection(collection),
-    );
-    const snapshot = await (orderBy ? filtered.orderBy(...orderBy) : filtered).limit(limit).get();
-    results[collection].push(...snapshot.docs.map(toRecord));
+  const results = {};
+  for (const collection of ['locations', 'shows', 'areas']) {
+    const plan = planCollectionQueries(collection, text);
+    const records = await runSearchPlan(plan, (query) => runSearchQuery(db, query));
+    results[collection] = rankMatches(records, text);
   }
-  return mapValues(results, (records) => rankMatches(records, text));
+  return results;
 }

@@ -1,6 +1,6 @@
-import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { buffer } from 'node:stream/consumers';
+import { listenOnLoopback } from './listenOnLoopback.js';
 
 /**
  * Starts a loopback HTTP server that stops when the test ends. `getReply(request)` returns
@@ -21,10 +21,6 @@ export async function startHttpServer(testContext, getReply) {
       response.end(typeof reply.body === 'object' ? JSON.stringify(reply.body) : reply.body);
     }
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  testContext.after(() => {
-    server.close();
-    server.closeAllConnections();
-  });
-  return { url: `http://127.0.0.1:${server.address().port}`, requests };
+  const port = await listenOnLoopback(testContext, server);
+  return { url: `http://127.0.0.1:${port}`, requests };
 }
