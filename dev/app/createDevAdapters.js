@@ -61,7 +61,6 @@ export function createDevAdapters() {
   const firebase = initializeFirebase(settings.firebase, authPersistence);
   connectToEmulators(firebase);
   const backend = addBackendIndexGuard(createBackend(firebase));
-  const context = { addresses, backend, settings };
   return {
     ...platformAdapters,
     settings,
@@ -70,10 +69,10 @@ export function createDevAdapters() {
     backend,
     crashReporter: { reportError: (error) => console.error(error) },
     positionProvider: fakePositionProvider,
-    appleSignIn: createFakeAppleSignIn(context),
-    backgroundLocation: createFakeBackgroundLocation(context),
-    billingGateway: createFakeBillingGateway(context),
-    mediaStore: createFakeMediaStore(context),
-    pushGateway: createFakePushGateway(context),
+    appleSignIn: createFakeAppleSignIn(),
+    backgroundLocation: createFakeBackgroundLocation(),
+    billingGateway: createFakeBillingGateway(),
+    mediaStore: createFakeMediaStore({ addresses, backend }),
+    pushGateway: createFakePushGateway({ addresses }),
   };
 }

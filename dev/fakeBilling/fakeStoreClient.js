@@ -1,12 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configureStore, createSlice } from '@reduxjs/toolkit';
-import { randomUUID } from 'expo-crypto';
 import once from 'lodash/once';
 import { useSyncExternalStore } from 'react';
 import { createAppError } from '../../src/core/errors';
+import { loadDeviceId } from '../app/loadDeviceId';
 import { stackAddresses } from '../app/stackAddresses';
-
-const STORAGE_KEY = 'dev/storeCustomerId';
 
 export const TEST_OFFER = { price: '$3.99', periodUnit: 'month', periodCount: 1 };
 
@@ -33,11 +30,7 @@ export function openStoreSheet(name) {
 }
 
 // The store account belongs to the device, so it outlives a sign-out of the app.
-const loadCustomerId = once(async () => {
-  const customerId = (await AsyncStorage.getItem(STORAGE_KEY)) ?? randomUUID();
-  await AsyncStorage.setItem(STORAGE_KEY, customerId);
-  return customerId;
-});
+const loadCustomerId = once(() => loadDeviceId('storeCustomerId'));
 
 /** Sends a request for this device's subscriptions, and resolves to all of them, newest first. */
 export async function requestSubscriptions(method = 'GET', body) {

@@ -1,21 +1,18 @@
-import { readFileSync } from 'node:fs';
 import { normalizeText } from '@setward/domain/searchText';
 import express from 'express';
 import keyBy from 'lodash/keyBy.js';
+import catalogShows from '../../catalog/shows.json' with { type: 'json' };
+import tmdbShows from './shows.json' with { type: 'json' };
 import { toDetailsReply, toSearchResult } from './toTmdbReplies.js';
 
 const PAGE_SIZE = 20;
 // A starter show whose TMDB id is unknown gets one above this value, and is found by search.
 const FIRST_GENERATED_ID = 90_000_000;
 
-function readJson(path) {
-  return JSON.parse(readFileSync(new URL(path, import.meta.url), 'utf8'));
-}
-
 function readStarterShows() {
-  const catalogShows = keyBy(readJson('../../catalog/shows.json'), 'key');
-  return readJson('./shows.json').map((show, index) => ({
-    ...catalogShows[show.key],
+  const showsByKey = keyBy(catalogShows, 'key');
+  return tmdbShows.map((show, index) => ({
+    ...showsByKey[show.key],
     ...show,
     tmdb_type: show.tmdb_type ?? 'movie',
     tmdb_id: show.tmdb_id ?? FIRST_GENERATED_ID + index,

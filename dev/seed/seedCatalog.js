@@ -1,16 +1,13 @@
 import { importCatalog } from '../../functions/src/catalog/importCatalog.js';
 import { readCatalogDirectory } from '../../scripts/import/readCatalogDirectory.js';
-import { PALETTE_NAMES } from '../artwork/renderScene.js';
 import { ROOT_DIRECTORY } from '../stack/environment.js';
+import { getLocationArtworkUrls } from './artworkUrls.js';
 
-const PICTURE_COUNT = 3;
+const PHOTO_COUNT = 3;
 
 /** Development contacts no outside host, so drawn pictures replace the catalog's photo URLs. */
 function replacePhotos(location, locationIndex) {
-  const photos = Array.from({ length: PICTURE_COUNT }, (_, pictureIndex) => {
-    const palette = PALETTE_NAMES[(locationIndex + pictureIndex) % PALETTE_NAMES.length];
-    return `memory://artwork/${location.artwork ?? location.category}/${palette}.svg`;
-  });
+  const photos = getLocationArtworkUrls(location, PHOTO_COUNT, locationIndex);
   return { ...location, photos, photo_credits: photos.map(() => 'Setward') };
 }
 

@@ -1,14 +1,15 @@
 // The members and posts under community/ are fictional and model-written.
-import { readFile } from 'node:fs/promises';
 import { getRelationId, toRecord } from '@setward/domain/records';
 import { DAY_MS, HOUR_MS } from '@setward/domain/time';
 import filter from 'lodash/filter.js';
 import uniq from 'lodash/uniq.js';
 import { buildPost } from '../../functions/src/community/buildPost.js';
 import { recountRating } from '../../functions/src/community/recounts.js';
-import { PALETTE_NAMES } from '../artwork/renderScene.js';
 import { runWithoutTriggers } from '../stack/runWithoutTriggers.js';
 import { TEST_LOGINS } from '../testLogins.js';
+import { getArtworkUrl, getLocationArtworkUrls } from './artworkUrls.js';
+import sampleMembers from './community/members.json' with { type: 'json' };
+import samplePosts from './community/posts.json' with { type: 'json' };
 import { createAccount } from './createAccount.js';
 
 const LOGIN_MEMBERS = [
@@ -16,16 +17,8 @@ const LOGIN_MEMBERS = [
   { key: 'premium', follows: ['mika', 'wei', 'sam', 'member'] },
 ];
 
-async function readSeedFile(name) {
-  return JSON.parse(await readFile(new URL(`community/${name}`, import.meta.url), 'utf8'));
-}
-
 function getUid(key) {
   return TEST_LOGINS[key]?.uid ?? `sample-${key}`;
-}
-
-function getArtworkUrl(path) {
-  return `memory://artwork/${path}.svg`;
 }
 
 function createSampleAccount(services, { key, display_name, locale, bio, avatar }, index) {
@@ -46,10 +39,7 @@ function buildSamplePost({ author, location: name, photo_count, ...fields }, ind
     throw new Error(`posts.json names the location "${name}", which the catalog lacks`);
   }
   const { location, show } = link;
-  const photos = Array.from({ length: photo_count }, (_, photoIndex) => {
-    const palette = PALETTE_NAMES[(3 * index + 2 + photoIndex) % PALETTE_NAMES.length];
-    return getArtworkUrl(`${location.artwork ?? location.category}/${palette}`);
-  });
+  const photos = getLocationArtworkUrls(location, photo_count, 3 * index + 2);
   const createdAtMs = nowMs - Math.round((2 + index ** 1.7) * HOUR_MS);
   return buildPost({ ...fields, authorId: getUid(author), location, show, photos, createdAtMs });
 }
@@ -57,16 +47,13 @@ function buildSamplePost({ author, location: name, photo_count, ...fields }, ind
 export async function seedCommunity(services) {
   const { addresses, db } = services;
   const nowMs = services.getNowMs();
-  const sampleMembers = await readSeedFile('members.json');
   const members = [...sampleMembers, ...LOGIN_MEMBERS];
   const linkSnapshot = await db
     .collection('location_shows')
     .orderBy('show.popularity', 'desc')
     .get();
   const links = linkSnapshot.docs.map(toRecord);
-  const posts = (await readSeedFile('posts.json')).map((post, index) =>
-    buildSamplePost(post, index, links, nowMs),
-  );
+  const posts = samplePosts.map((post, index) => buildSamplePost(post, index, links, nowMs));
   const follows = members.flatMap(({ key, follows: followedKeys }, index) =>
     followedKeys.map((followedKey) => ({
       follower_id: getUid(key),

@@ -14,11 +14,11 @@ const addresses = getStackAddresses();
 
 express()
   .use(cors())
-  .use('/ai', createAiRouter(addresses))
-  .use('/basemap', createBasemapRouter(addresses))
+  .use('/ai', createAiRouter())
+  .use('/basemap', createBasemapRouter())
   .use('/billing', createBillingRouter(addresses))
   .use('/mail', createMailRouter(addresses))
   .use('/media', createMediaRouter(addresses))
-  .use('/push', createPushRouter(addresses))
-  .use('/tmdb', createTmdbRouter(addresses))
+  .use('/push', createPushRouter())
+  .use('/tmdb', createTmdbRouter())
   .listen(addresses.ports.devServer, addresses.host);
