@@ -3,7 +3,7 @@ import { fakeDevice } from './fakeDevice';
 
 const ACCURACY_METERS_BY_PERMISSION = { granted: 20, approximate: 6000 };
 
-/** Hands the task a fix each time the simulated position is set, even to the same point. */
+/** Calls `handleFix` each time the simulated position is set, even to the same point. */
 export function createFakeBackgroundLocation() {
   return {
     ...createFakePermission('background'),

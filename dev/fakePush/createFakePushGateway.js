@@ -7,7 +7,7 @@ import { fakeDevice } from '../fakeDevice/fakeDevice';
 
 const POLL_INTERVAL_MS = 700;
 
-/** Receives what the dev relay recorded for this device. `tapPush` taps it in the system's list. */
+/** Polls the dev relay for this device's pushes. `tapPush` simulates a tap on a notification. */
 export function createFakePushGateway({ addresses }) {
   const receiveListeners = new Set();
   let openListener;

@@ -6,11 +6,11 @@ import { getDistanceMeters } from './geo.js';
 import { DAY_MS, HOUR_MS } from './time.js';
 
 export const MAX_DAILY_ALERT_COUNT = 3;
-export const LOCATION_COOLDOWN_MS = 7 * DAY_MS;
+const LOCATION_COOLDOWN_MS = 7 * DAY_MS;
 // No alert is sent while a location announced this recently is within the radius plus the margin.
-export const SUPPRESSION_DURATION_MS = 2 * HOUR_MS;
+const SUPPRESSION_DURATION_MS = 2 * HOUR_MS;
 export const SUPPRESSION_MARGIN_METERS = 200;
-export const MAX_RECHECK_DISTANCE_METERS = 20_000;
+const MAX_RECHECK_DISTANCE_METERS = 20_000;
 // JSON has no Infinity, and no two points on Earth are this far apart.
 export const UNLIMITED_DISTANCE_METERS = 40_000_000;
 const MAX_CANDIDATE_COUNT = 20;

@@ -1,6 +1,6 @@
 import pick from 'lodash/pick.js';
 
-export const LOCATION_SUMMARY_FIELDS = [
+const LOCATION_SUMMARY_FIELDS = [
   'id',
   'name',
   'lat',

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createTextSchema } from './common.js';
 
-export const MIN_DISPLAY_NAME_LENGTH = 2;
+const MIN_DISPLAY_NAME_LENGTH = 2;
 export const MAX_DISPLAY_NAME_LENGTH = 40;
 export const MAX_BIO_LENGTH = 300;
 

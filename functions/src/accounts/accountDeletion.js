@@ -7,7 +7,7 @@ import { getAppleGrantReference } from './appleSignIn.js';
 import { eraseUserDocuments } from './eraseUserDocuments.js';
 import { ignoreMissingUser } from './ignoreMissingUser.js';
 
-// Requests and upload URLs that were authorized before the marker can still write for a while.
+// Requests and upload URLs that were authorized before the marker can write until they expire.
 export const FINAL_PASS_DELAY_MS = HOUR_MS;
 const MARKER_RETENTION_MS = 28 * DAY_MS;
 const TIMEOUT_SECONDS = 540;

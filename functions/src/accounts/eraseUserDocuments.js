@@ -35,7 +35,7 @@ async function erasePage(db, { field, targetType, isRetained }, references) {
     await Promise.all(references.map((reference) => reference.update(field, DELETED_USER_ID)));
     return;
   }
-  // Reports go first: after an interruption they can be found only through their targets.
+  // Reports are deleted first, because a retry can find them only through their targets.
   if (targetType) {
     await deleteTargetReports(db, targetType, references);
   }

@@ -4,11 +4,11 @@ import { FieldPath } from 'firebase-admin/firestore';
 export const DELETED_USER_ID = 'deleted-user';
 
 /**
- * Every place where Firestore names a uid. Account deletion and the data export both read it.
+ * Every Firestore field or id that holds a uid. Account deletion and the data export both read it.
  *
  * - `field`: holds the uid; without it, the document id is the uid
  * - `filter`: an additional `[field, operator, value]` condition
- * - `exportKey`: the key in the export; absent for other users' documents and for bookkeeping
+ * - `exportKey`: the key in the export; absent for other users' documents and internal state
  * - `privateFields`: left out of the export
  * - `targetType`: the `target_type` of the reports about the document, which are deleted with it
  * - `isRetained`: the document outlives the account, with DELETED_USER_ID in `field`

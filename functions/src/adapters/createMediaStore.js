@@ -3,7 +3,7 @@ import { AwsClient } from 'aws4fetch';
 import chunk from 'lodash/chunk.js';
 import { createError } from '../core/createError.js';
 
-export const UPLOAD_URL_TTL_SECONDS = 300;
+const UPLOAD_URL_TTL_SECONDS = 300;
 const REQUEST_TIMEOUT_MS = 15_000;
 const RETRY_COUNT = 2;
 const DELETE_CONCURRENCY = 20;

@@ -10,7 +10,7 @@ import { defineCallable } from '../core/defineCallable.js';
 import { readReportTarget } from './reportTargets.js';
 
 export const REPORT_PAGE_SIZE = 20;
-// The queue starts with what has waited longest, and the history with what is most recent.
+// Open reports are listed oldest first, and actioned reports newest first.
 const SORT_DIRECTIONS = { open: 'asc', actioned: 'desc' };
 
 function getGroupId({ target_type, target_id }) {

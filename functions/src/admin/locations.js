@@ -4,7 +4,7 @@ import { saveLocation as writeLocation } from '../catalog/saveLocation.js';
 import { setLocationState as writeLocationState } from '../catalog/setLocationState.js';
 import { defineCallable } from '../core/defineCallable.js';
 
-/** Deletes a catalog upload that no location uses. A failure only leaves the file in place. */
+/** Deletes a catalog upload that no location uses. A failure is logged, not thrown. */
 async function removeUnusedPhoto({ db, mediaStore, logger }, url) {
   if (mediaStore.parseUrl(url)?.directory !== 'catalog') {
     return;

@@ -76,7 +76,7 @@ export const onBlockCreated = defineTrigger({
     }),
 });
 
-// It only hides. A curator alone shows a post again, even after its reporters delete their accounts.
+// Only resolveReport makes a hidden post visible, even after its reporters delete their accounts.
 export const onReportCreated = defineTrigger({
   trigger: onDocumentCreated,
   options: { document: 'reports/{reportId}', retry: true },
