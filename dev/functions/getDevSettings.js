@@ -4,6 +4,7 @@ import { parseSettings } from '../../functions/src/settings.js';
 export function getDevSettings({ host, ports, devServerUrl, functionsUrl }) {
   return parseSettings({
     PUBLIC_BASE_URL: functionsUrl,
+    CONTACT_EMAIL: 'hello@setward.test',
     SMTP_URL: `smtp://${host}:${ports.smtp}?ignoreTLS=true`,
     MAIL_FROM: 'Setward <hello@setward.test>',
     TMDB_BASE_URL: `${devServerUrl}/tmdb/3`,

@@ -100,10 +100,15 @@ test('loading', async ({ page, captureScreen }) => {
 });
 
 test('link pages', async ({ page }) => {
-  const paths = { location: TOWER_BRIDGE_PATH, show: SERIES_PATH, unavailable: '/shows/missing' };
+  const paths = {
+    location: TOWER_BRIDGE_PATH,
+    show: SERIES_PATH,
+    unavailable: '/shows/missing',
+    deletion: '/delete-account',
+  };
   for (const [name, path] of Object.entries(paths)) {
     await page.goto(`${connectToStack().addresses.functionsUrl}/openLink${path}`);
-    await expect(page.getByRole('link')).toBeInViewport();
+    await expect(page.getByRole('link').first()).toBeInViewport();
     await captureWindow(page, `link-${name}`);
   }
 });

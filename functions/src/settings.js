@@ -13,6 +13,7 @@ const certificateListSchema = z
 const settingsSchema = z.object({
   APP_ID: z.string().default('app.setward'),
   PUBLIC_BASE_URL: baseUrlSchema.optional(),
+  CONTACT_EMAIL: z.email().optional(),
   SMTP_URL: z.url().optional(),
   MAIL_FROM: optionalTextSchema,
   TMDB_BASE_URL: baseUrlSchema.default('https://api.themoviedb.org/3'),

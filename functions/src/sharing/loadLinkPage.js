@@ -5,6 +5,7 @@ import upperFirst from 'lodash/upperFirst.js';
 import pTimeout from 'p-timeout';
 import { z } from 'zod';
 import { readRecord } from '../core/readRecord.js';
+import { getDeletionPage } from './getDeletionPage.js';
 
 // A Hosting rewrite keeps the function's name in the path; the function's own URL removes it.
 const PATH_PATTERN = /^(?:\/openLink)?\/(?<route>[a-z-]+)(?:\/(?<id>[^/]+))?\/?$/;
@@ -60,7 +61,7 @@ async function loadShowPage({ db, locale, t }, { id }) {
     }),
     body: overview,
     imageUrl: show.poster_url,
-    credit: show.cached_at && t('tmdbCredit'),
+    notes: show.cached_at ? [t('tmdbCredit')] : [],
   };
 }
 
@@ -87,6 +88,7 @@ const PAGE_LOADERS = new Map([
   ['locations', loadLocationPage],
   ['shows', loadShowPage],
   ['sign-in', getSignInPage],
+  ['delete-account', getDeletionPage],
 ]);
 
 /** Returns the plain-text content of the page for a request. `appPath` has only validated parts. */

@@ -2,11 +2,13 @@ import assert from 'node:assert/strict';
 import { createServer } from 'node:http';
 import { after, test } from 'node:test';
 import { getShowId } from '@setward/domain/catalogIds';
+import { LOCALES } from '@setward/domain/enums';
 import express from 'express';
 import { updateShow } from '../catalog/updateShow.js';
 import { createTestServices } from '../testing/createTestServices.js';
 import { listenOnLoopback } from '../testing/listenOnLoopback.js';
 import { publishLocations } from '../testing/publishLocations.js';
+import { DELETION_PAGE_MESSAGES } from './deletionPageMessages.js';
 import { openLink } from './openLink.js';
 
 const FILM = { title: 'The Vault', year: 2003, media_type: 'movie' };
@@ -118,6 +120,32 @@ test('passes only email and code to the app, and forbids caching them', async ()
   assertIncludes(html, ['href="setward://sign-in?email=a%2Bb%40setward.test&amp;code=AB23"']);
   assert.equal(headers.get('cache-control'), 'no-store');
   assert.equal(headers.get('referrer-policy'), 'no-referrer');
+});
+
+test('the deletion page lists the deleted data and links to the app, in every locale', async () => {
+  const titles = new Set();
+  for (const locale of LOCALES) {
+    const { status, html } = await fetchPage('/openLink/delete-account', locale);
+    const { title, summary, items, steps, subscription, retention } =
+      DELETION_PAGE_MESSAGES[locale];
+    assert.equal(status, 200);
+    assertIncludes(html, [`<h1>${title}</h1>`, summary, steps, subscription, retention]);
+    assertIncludes(html, [items.profile, items.posts, items.saved, items.plans]);
+    assertIncludes(html, ['href="setward://delete-account"']);
+    titles.add(title);
+  }
+  assert.equal(titles.size, LOCALES.length);
+});
+
+test('the deletion page has a mail link only when CONTACT_EMAIL is set', async (t) => {
+  assert.doesNotMatch((await fetchPage('/delete-account')).html, /mailto:|No longer have the app/);
+
+  services.settings.CONTACT_EMAIL = 'privacy@setward.test';
+  t.after(() => delete services.settings.CONTACT_EMAIL);
+  assertIncludes((await fetchPage('/delete-account')).html, [
+    'No longer have the app?',
+    'href="mailto:privacy@setward.test?subject=Delete%20your%20Setward%20account"',
+  ]);
 });
 
 test('still links to the app when the Firestore read fails', async (t) => {
