@@ -93,7 +93,7 @@ function buildBranchContent(childContents, level) {
   const pinGroups = selectPinGroups(groups);
   return {
     pins: [...pinGroups].map((group) => group.pin),
-    groups: groups.filter((group) => !pinGroups.has(group)),
+    groups: groups.filter((group) => !pinGroups.has(group)).map(({ pin, ...group }) => group),
   };
 }
 

@@ -146,6 +146,18 @@ test('produces by splits, moves and merges the tiles that a full build produces'
   }
 });
 
+test('updates a branch above BRANCH_PIN_BUDGET as a full build does', async () => {
+  const mediaTypeSets = [['movie'], ['tv'], ['other'], ['movie', 'tv'], []];
+  const pins = createPinGrid({ lat: 1, lng: 1 }, 16, 4).map((pin, index) => ({
+    ...pin,
+    lng: pin.lng * 2.9,
+    media_types: mediaTypeSets[index % mediaTypeSets.length],
+  }));
+  const addedPin = createPin({ id: 'Rio', lat: -23, lng: -43 });
+  const { manifest } = await applyEdit(buildTiles(pins), [], [addedPin]);
+  assert.deepEqual(manifest, buildTiles([...pins, addedPin]).manifest);
+});
+
 test('changes only the leaf hash when a revision changes', async () => {
   const pin = createPin({ id: 'Tokyo', lat: 35.66, lng: 139.75 });
   const before = buildTiles([...PINS, pin]);
