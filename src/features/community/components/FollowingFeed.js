@@ -32,7 +32,6 @@ export default function FollowingFeed({ uid, onCompose }) {
   const hasComposeButton = feed.posts?.length !== 0;
   return (
     <>
-      {' '}
       <FeedList
         feed={feed}
         insertsAtTop
