@@ -41,7 +41,8 @@ export default function DialogProvider({ children }) {
 
   return (
     <DialogContext value={showSheet}>
-      <View aria-hidden={sheets.length > 0} style={styles.content}>
+      {/* A collapsable view would detach and reattach every screen when aria-hidden changes. */}
+      <View collapsable={false} aria-hidden={sheets.length > 0} style={styles.content}>
         {children}
       </View>
       {sheets.map(({ key, title, isTall, close, renderContent }) => (

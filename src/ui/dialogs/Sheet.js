@@ -6,6 +6,7 @@ import AppText from '../AppText';
 import IconButton from '../IconButton';
 import { colors, radii, spacing } from '../theme';
 import { useBackHandler } from '../useBackHandler';
+import { useBottomInset } from '../useBottomInset';
 
 const ENTER_ANIMATION = {
   animationName: { from: { opacity: 0, transform: [{ translateY: 32 }] } },
@@ -16,7 +17,8 @@ const ENTER_ANIMATION = {
 /** `isTall` gives a fixed height to content that scrolls itself, such as a searchable list. */
 export default function Sheet({ title, isTall = false, onClose, children }) {
   const { t } = useTranslation();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top } = useSafeAreaInsets();
+  const paddingBottom = useBottomInset();
   const dismiss = () => onClose();
   useBackHandler(true, dismiss);
   return (
@@ -30,7 +32,7 @@ export default function Sheet({ title, isTall = false, onClose, children }) {
         aria-modal
         aria-label={title}
         onAccessibilityEscape={dismiss}
-        style={[styles.sheet, isTall && styles.fill, ENTER_ANIMATION, { paddingBottom: bottom }]}
+        style={[styles.sheet, isTall && styles.fill, ENTER_ANIMATION, { paddingBottom }]}
       >
         <View style={styles.header}>
           <AppText role="heading" variant="section" style={styles.fill}>
