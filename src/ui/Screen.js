@@ -1,7 +1,8 @@
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from './AppText';
 import BackButton from './BackButton';
+import FormScrollView from './FormScrollView';
 import ScreenFooter from './ScreenFooter';
 import SyncStatus from './SyncStatus';
 import { colors, spacing } from './theme';
@@ -43,9 +44,7 @@ export default function Screen({
         )}
         <SyncStatus />
         {isScrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
         ) : (
           <View style={styles.screen}>{children}</View>
         )}

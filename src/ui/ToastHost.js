@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import Notice from './Notice';
 import { colors } from './theme';
+import { useKeyboardHeight } from './useKeyboardHeight';
 
 // Clears the tab bar and a screen's footer.
 const BOTTOM_OFFSET = 84;
@@ -23,12 +24,14 @@ const TOAST_CONFIG = { notice: renderNotice };
 
 export default function ToastHost() {
   const { bottom } = useSafeAreaInsets();
+  // The library avoids the keyboard only on iOS, and an edge-to-edge Android window is not resized.
+  const keyboardHeight = useKeyboardHeight();
   return (
     <Toast
       config={TOAST_CONFIG}
       type="notice"
       position="bottom"
-      bottomOffset={bottom + BOTTOM_OFFSET}
+      bottomOffset={bottom + keyboardHeight + BOTTOM_OFFSET}
     />
   );
 }

@@ -4,7 +4,7 @@ import AppText from '../../../ui/AppText';
 import Artwork from '../../../ui/artwork/Artwork';
 import Screen from '../../../ui/Screen';
 import { radii, spacing } from '../../../ui/theme';
-import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
+import { useKeyboardHeight } from '../../../ui/useKeyboardHeight';
 
 const PICTURE_HEIGHT_RATIO = 0.24;
 
@@ -16,7 +16,7 @@ const PICTURE_HEIGHT_RATIO = 0.24;
 export default function SignInFrame({ scene, palette, title, message, email, children }) {
   const { t } = useTranslation();
   const height = useWindowDimensions().height * PICTURE_HEIGHT_RATIO;
-  const isKeyboardVisible = useIsKeyboardVisible();
+  const isKeyboardVisible = useKeyboardHeight() > 0;
   const [textBeforeEmail, textAfterEmail] = email ? message.split(email) : [message];
   return (
     <Screen title={t('common.signIn')}>

@@ -8,6 +8,11 @@ function subscribeToKeyboard(onChange) {
   return () => subscriptions.forEach((subscription) => subscription.remove());
 }
 
-export function useIsKeyboardVisible() {
-  return useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
+function getKeyboardHeight() {
+  return Keyboard.isVisible() ? Keyboard.metrics().height : 0;
+}
+
+/** Returns the height of the on-screen keyboard, or 0 while it is hidden. */
+export function useKeyboardHeight() {
+  return useSyncExternalStore(subscribeToKeyboard, getKeyboardHeight);
 }
