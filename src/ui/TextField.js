@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput } from 'react-native';
 import { useFormatters } from '../i18n/useFormatters';
-import AppText from './AppText';
+import FieldFrame from './FieldFrame';
 import { cardStyle, colors, fonts, radii, sizes, spacing } from './theme';
 
 /** A labelled input. `characterLimit` shows a count and never truncates pasted text. */
@@ -17,22 +17,16 @@ export default function TextField({
 }) {
   const { formatNumber } = useFormatters();
   const [isFocused, setIsFocused] = useState(false);
-  const message = error ?? hint;
+  const hasLimit = characterLimit !== undefined;
+  const characterCount = hasLimit ? value.trim().length : 0;
   return (
-    <View style={styles.field}>
-      <View style={styles.header}>
-        <AppText variant="secondary" style={styles.label}>
-          {label}
-        </AppText>
-        {characterLimit !== undefined && (
-          <AppText
-            variant="caption"
-            color={value.trim().length > characterLimit ? 'danger' : 'muted'}
-          >
-            {formatNumber(value.trim().length)} / {formatNumber(characterLimit)}
-          </AppText>
-        )}
-      </View>
+    <FieldFrame
+      label={label}
+      note={hasLimit && `${formatNumber(characterCount)} / ${formatNumber(characterLimit)}`}
+      noteColor={characterCount > characterLimit ? 'danger' : 'muted'}
+      hint={hint}
+      error={error}
+    >
       <TextInput
         aria-label={label}
         value={value}
@@ -53,23 +47,11 @@ export default function TextField({
         ]}
         {...inputProps}
       />
-      {Boolean(message) && (
-        <AppText
-          role={error ? 'alert' : undefined}
-          variant="secondary"
-          color={error ? 'danger' : 'muted'}
-        >
-          {message}
-        </AppText>
-      )}
-    </View>
+    </FieldFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { gap: 6 },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  label: { flex: 1 },
   input: {
     ...cardStyle,
     minHeight: sizes.button,

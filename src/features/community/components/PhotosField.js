@@ -5,12 +5,12 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { pickPhotos } from '../../../media/photoActions';
 import AppText from '../../../ui/AppText';
+import FieldFrame from '../../../ui/FieldFrame';
 import Icon from '../../../ui/Icon';
 import IconButton from '../../../ui/IconButton';
 import Picture from '../../../ui/Picture';
 import { cardStyle, colors, radii, spacing } from '../../../ui/theme';
 import Touchable from '../../../ui/Touchable';
-import FieldFrame from './FieldFrame';
 
 export default function PhotosField({ control, isPicking, onPickingChange }) {
   const { t } = useTranslation();
@@ -29,8 +29,8 @@ export default function PhotosField({ control, isPicking, onPickingChange }) {
   return (
     <FieldFrame
       label={t('community.compose.photos')}
-      counter={`${photos.length} / ${MAX_POST_PHOTO_COUNT}`}
-      error={fieldState.error}
+      note={`${photos.length} / ${MAX_POST_PHOTO_COUNT}`}
+      error={fieldState.error?.message}
     >
       <View style={styles.grid}>
         {photos.map((photo, index) => (

@@ -3,17 +3,17 @@ import range from 'lodash/range';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import FieldFrame from '../../../ui/FieldFrame';
 import Icon from '../../../ui/Icon';
 import { sizes } from '../../../ui/theme';
 import Touchable from '../../../ui/Touchable';
-import FieldFrame from './FieldFrame';
 
 export default function RatingField({ control }) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'rating' });
   const label = t('community.compose.rating');
   return (
-    <FieldFrame label={label} error={fieldState.error}>
+    <FieldFrame label={label} error={fieldState.error?.message}>
       <View role="radiogroup" aria-label={label} style={styles.stars}>
         {range(1, MAX_RATING + 1).map((rating) => (
           <Touchable

@@ -1,12 +1,12 @@
 import { toLocationSummary, toShowSummary } from '@setward/domain/summaries';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import FieldFrame from '../../../ui/FieldFrame';
 import IconButton from '../../../ui/IconButton';
 import ListGroup from '../../../ui/ListGroup';
 import ListRow from '../../../ui/ListRow';
 import CatalogRow from '../../catalog/components/CatalogRow';
 import { useCatalogPicker } from '../../catalog/hooks/useCatalogPicker';
-import FieldFrame from './FieldFrame';
 
 const TAG_TYPES = {
   location: { collection: 'locations', icon: 'location-outline', toSummary: toLocationSummary },
@@ -39,8 +39,8 @@ export default function TagField({ control, name, isRequired = false }) {
   return (
     <FieldFrame
       label={t(`community.compose.tag.${name}`)}
-      counter={!isRequired && t('community.compose.optional')}
-      error={fieldState.error}
+      note={!isRequired && t('community.compose.optional')}
+      error={fieldState.error?.message}
     >
       {field.value ? (
         <CatalogRow

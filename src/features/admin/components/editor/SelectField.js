@@ -5,10 +5,10 @@ import { useFormatters } from '../../../../i18n/useFormatters';
 import AppText from '../../../../ui/AppText';
 import Artwork from '../../../../ui/artwork/Artwork';
 import { useDialogs } from '../../../../ui/dialogs/useDialogs';
+import FieldFrame from '../../../../ui/FieldFrame';
 import Icon from '../../../../ui/Icon';
 import { cardStyle, colors, radii, sizes, spacing } from '../../../../ui/theme';
 import Touchable from '../../../../ui/Touchable';
-import FieldFrame from '../../../community/components/FieldFrame';
 import { formatFieldValue, getFieldLabel } from '../../services/fieldText';
 import OptionPicker from './OptionPicker';
 
