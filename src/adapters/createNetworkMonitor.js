@@ -1,11 +1,11 @@
 import NetInfo from '@react-native-community/netinfo';
-import { AppState } from 'react-native';
+import { onAppActive } from '../core/onAppActive';
 
 export function createNetworkMonitor() {
   // NetInfo's probe host is blocked in some countries; the app probes its own backend instead.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   // iOS misses connection changes that happen in the background.
-  AppState.addEventListener('change', (appState) => appState === 'active' && NetInfo.refresh());
+  onAppActive(() => NetInfo.refresh());
   return {
     // `isConnected: null` means unknown, which counts as connected.
     onConnectionChange: (listener) =>

@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { AppState } from 'react-native';
 import { observeSelector } from './observeSelector';
+import { onAppActive } from './onAppActive';
 
 export const positionSlice = createSlice({
   name: 'position',
@@ -56,9 +56,5 @@ export function startPositionTracking({ store, services: { positionProvider } })
       : null;
   });
   store.dispatch(checkPositionPermission());
-  AppState.addEventListener('change', (appState) => {
-    if (appState === 'active') {
-      store.dispatch(checkPositionPermission());
-    }
-  });
+  onAppActive(() => store.dispatch(checkPositionPermission()));
 }

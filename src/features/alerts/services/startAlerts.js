@@ -1,5 +1,5 @@
-import { AppState } from 'react-native';
 import { observeSelector } from '../../../core/observeSelector';
+import { onAppActive } from '../../../core/onAppActive';
 import { waitForState } from '../../../core/waitForState';
 import { selectIsStoreReady } from '../../../sync/selectors';
 import { selectUid } from '../../../sync/userDataSlice';
@@ -25,6 +25,6 @@ export async function startAlerts({ store, services }) {
   sendRemovals(store, backend);
 
   const handleActivation = () => dispatch(resumeAlerts()).catch(crashReporter.reportError);
-  AppState.addEventListener('change', (appState) => appState === 'active' && handleActivation());
+  onAppActive(handleActivation);
   handleActivation();
 }

@@ -1,7 +1,7 @@
 import { createAction, isAnyOf } from '@reduxjs/toolkit';
-import { AppState } from 'react-native';
 import { serializeError } from '../../../core/errors';
 import { observeSelector } from '../../../core/observeSelector';
+import { onAppActive } from '../../../core/onAppActive';
 import { i18n } from '../../../i18n/i18n';
 import { selectIsOnline } from '../../../sync/connectivitySlice';
 import { selectIsCollectionSynced, selectUid } from '../../../sync/userDataSlice';
@@ -77,6 +77,6 @@ export function startPurchases({ store, services: { billingGateway }, startListe
   startListening({ matcher: isAnyOf(syncRequested, premiumScreenOpened), effect: syncPurchases });
   billingGateway.onPurchase(requestSync);
   observeSelector(store, selectCanSync, (canSync) => canSync && requestSync());
-  AppState.addEventListener('change', (appState) => appState === 'active' && requestSync());
+  onAppActive(requestSync);
   observeSelector(store, selectUser, announceActivation);
 }
