@@ -71,7 +71,7 @@ export default function DeleteAccountScreen({ navigation }) {
           <AppText>{t('settings.deletion.subscriptionMessage')}</AppText>
           <Button
             variant="secondary"
-            label={t('settings.deletion.manageSubscription')}
+            label={t('premium.manageSubscription')}
             onPress={() => navigation.navigate('Premium')}
           />
         </Card>

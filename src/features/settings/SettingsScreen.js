@@ -1,4 +1,3 @@
-import { isPremiumUser } from '@setward/domain/plans';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { navigateTo } from '../../core/navigation';
@@ -12,8 +11,8 @@ import ListRow from '../../ui/ListRow';
 import Screen from '../../ui/Screen';
 import Section from '../../ui/Section';
 import { selectAreAlertsEnabled } from '../alerts/alertSelectors';
-import { selectUser } from '../auth/accountSelectors';
 import { requireAccount } from '../auth/requireAccount';
+import { selectIsPremium } from '../premium/premiumSelectors';
 import AccountRows from './components/AccountRows';
 import ContactRow from './components/ContactRow';
 
@@ -22,7 +21,7 @@ export default function SettingsScreen({ navigation }) {
   const dispatch = useDispatch();
   const uid = useSelector(selectUid);
   const areAlertsEnabled = useSelector(selectAreAlertsEnabled);
-  const isPremium = isPremiumUser(useSelector(selectUser), Date.now());
+  const isPremium = useSelector(selectIsPremium);
   return (
     <Screen title={t('settings.title')}>
       <Section title={t('common.language')}>
@@ -32,21 +31,21 @@ export default function SettingsScreen({ navigation }) {
         <ListGroup>
           <ListRow
             icon="notifications-outline"
-            title={t('settings.alerts')}
+            title={t('alerts.title')}
             value={areAlertsEnabled ? t('settings.alertsOn') : t('settings.alertsOff')}
             onPress={() => dispatch(requireAccount(navigateTo('Alerts')))}
           />
           <ListRow
             icon="sparkles-outline"
             iconColor="premium"
-            title={t('settings.premium')}
+            title={t('premium.title')}
             value={isPremium ? t('settings.premiumActive') : undefined}
             onPress={() => navigation.navigate('Premium')}
           />
           {uid && (
             <ListRow
               icon="ban-outline"
-              title={t('settings.blockedUsers')}
+              title={t('community.block.listTitle')}
               onPress={() => navigation.navigate('BlockedUsers')}
             />
           )}
