@@ -24,7 +24,7 @@ async function openScreen(name, params, records, userFields) {
   return { ...app, backend };
 }
 
-test('Recent folds long text, and holds a new post back until pull to refresh', async () => {
+test('Recent collapses long text, and holds a new post back until pull to refresh', async () => {
   const posts = [createPostRecord(1, 'mika', { text: `${'A long walk. '.repeat(30)}The end.` })];
   const { backend } = await openScreen('Tabs', { screen: 'Community' }, { posts });
   expect(screen.queryByText(/The end/)).toBeNull();

@@ -17,11 +17,11 @@ export default function PhotosField({ control, isPicking, onPickingChange }) {
   const dispatch = useDispatch();
   const { field, fieldState } = useController({ control, name: 'photos' });
   const photos = field.value;
-  const freeCount = MAX_POST_PHOTO_COUNT - photos.length;
+  const remainingCount = MAX_POST_PHOTO_COUNT - photos.length;
 
   async function addPhotos() {
     onPickingChange(true);
-    const pickedPhotos = await dispatch(pickPhotos({ maxCount: freeCount }));
+    const pickedPhotos = await dispatch(pickPhotos({ maxCount: remainingCount }));
     field.onChange([...photos, ...pickedPhotos]);
     onPickingChange(false);
   }
@@ -46,7 +46,7 @@ export default function PhotosField({ control, isPicking, onPickingChange }) {
             />
           </View>
         ))}
-        {freeCount > 0 && (
+        {remainingCount > 0 && (
           <View style={photos.length > 0 ? styles.cell : styles.wideCell}>
             <Touchable disabled={isPicking} onPress={addPhotos} style={styles.add}>
               {isPicking ? (

@@ -3,7 +3,7 @@ import AppText from '../../../ui/AppText';
 import PhotoCarousel from '../../../ui/photos/PhotoCarousel';
 import { colors, radii, spacing } from '../../../ui/theme';
 import { splitHeadline } from '../services/postText';
-import FoldedText from './FoldedText';
+import ExpandableText from './ExpandableText';
 import PhotoMosaic from './PhotoMosaic';
 import Stars from './Stars';
 
@@ -17,7 +17,7 @@ export default function PostBody({ post }) {
       <>
         <View style={styles.story}>
           {headline && <AppText variant="title">{headline}</AppText>}
-          <FoldedText text={body} />
+          <ExpandableText text={body} />
         </View>
         {photos.length > 0 && <PhotoMosaic photos={photos} />}
       </>
@@ -30,7 +30,7 @@ export default function PostBody({ post }) {
         <PhotoCarousel key={post.id} photos={photos} style={styles[post.kind]} />
       )}
       {post.kind === 'recommendation' && <Stars rating={post.rating} />}
-      <FoldedText text={post.text} />
+      <ExpandableText text={post.text} />
     </>
   );
 }

@@ -16,7 +16,7 @@ export default function PhotosSection({ isPicking, onPickingChange }) {
   const { promptText, showMenu } = useDialogs();
   const { fields, append, move, removeWithUndo } = useListField('photos');
   const pickedFiles = useRef([]);
-  const freeCount = CATALOG_LIMITS.photoCount - fields.length;
+  const remainingCount = CATALOG_LIMITS.photoCount - fields.length;
 
   useEffect(
     () => () => {
@@ -31,7 +31,7 @@ export default function PhotosSection({ isPicking, onPickingChange }) {
 
   async function addFromLibrary() {
     onPickingChange(true);
-    const files = await dispatch(pickPhotos({ maxCount: freeCount }));
+    const files = await dispatch(pickPhotos({ maxCount: remainingCount }));
     pickedFiles.current = [...pickedFiles.current, ...files];
     files.forEach((file) => appendPhoto(file.uri, file));
     onPickingChange(false);
@@ -63,7 +63,7 @@ export default function PhotosSection({ isPicking, onPickingChange }) {
       name="photos"
       icon="images-outline"
       isEmpty={fields.length === 0 && !isPicking}
-      onAdd={freeCount > 0 && !isPicking ? showSourceMenu : undefined}
+      onAdd={remainingCount > 0 && !isPicking ? showSourceMenu : undefined}
     >
       {fields.map(({ id, url }, index) => (
         <PhotoCard

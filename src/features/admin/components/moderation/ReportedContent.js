@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import AppText from '../../../../ui/AppText';
 import Card from '../../../../ui/Card';
 import Notice from '../../../../ui/Notice';
-import FoldedText from '../../../community/components/FoldedText';
+import ExpandableText from '../../../community/components/ExpandableText';
 import PostCard from '../../../community/components/PostCard';
 import LocationStateRow from '../LocationStateRow';
 import MemberRow from './MemberRow';
@@ -24,7 +24,7 @@ export default function ReportedContent({ group: { target_type, target, member }
       return (
         <Card>
           <AppText variant="title">{target.title}</AppText>
-          <FoldedText text={formatStops(target.stops)} />
+          <ExpandableText text={formatStops(target.stops)} />
         </Card>
       );
     default:

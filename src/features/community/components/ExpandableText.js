@@ -7,7 +7,7 @@ import Touchable from '../../../ui/Touchable';
 import { getExcerpt } from '../services/postText';
 
 /** Text that shows only its excerpt until it is expanded. */
-export default function FoldedText({ text }) {
+export default function ExpandableText({ text }) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useRecyclingState(false, [text]);
   const excerpt = getExcerpt(text);
