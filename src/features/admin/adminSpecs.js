@@ -10,15 +10,15 @@ export function getReportsSpec(state) {
 }
 
 function getLocationQuery(state, text) {
-  const queries = text.trim() === '' ? [] : planCollectionQueries('locations', text, { state });
-  // Only the unordered query filters on every word. A single word has none and needs none.
-  const searchQuery = queries.find((query) => !query.orderBy) ?? queries[0];
-  return (
-    searchQuery ?? {
-      filters: state ? [['state', '==', state]] : [],
-      orderBy: ['updated_at', 'desc'],
-    }
-  );
+  const [unorderedQuery, orderedQuery] =
+    text.trim() === '' ? [] : planCollectionQueries('locations', text, { state });
+  if (!unorderedQuery) {
+    return { filters: state ? [['state', '==', state]] : [], orderBy: ['updated_at', 'desc'] };
+  }
+  // The unordered query has a filter for every word, and the ordered query for only one.
+  return unorderedQuery.filters.length > orderedQuery.filters.length
+    ? unorderedQuery
+    : orderedQuery;
 }
 
 /** Every location in `state` (null for any) that matches `text`; without text, latest edit first. */
