@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 // These packages ship ES modules or untranspiled React Native code.
 const TRANSFORMED_PACKAGES = [
   '(jest-)?react-native',
@@ -34,6 +36,8 @@ function createProject(platform) {
 }
 
 export default {
+  // Jest's default leaves one of two cores idle.
+  maxWorkers: Math.min(availableParallelism(), 4),
   testTimeout: 120_000,
   projects: [
     createProject('ios'),

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import mapValues from 'lodash/mapValues.js';
 import { ROOT_DIRECTORY } from './environment.js';
-import { runExpo } from './runExpo.js';
+import { runExpoExport } from './runExpo.js';
 
 const OUTPUT_DIRECTORY = `${ROOT_DIRECTORY}.cache/phone-bundles`;
 
@@ -10,8 +10,7 @@ const OUTPUT_DIRECTORY = `${ROOT_DIRECTORY}.cache/phone-bundles`;
  * `{ [platform]: { bundlePath, sourceMap, assetPaths } }`.
  */
 export async function buildPhoneBundles(args = []) {
-  await runExpo([
-    'export',
+  await runExpoExport([
     '-p',
     'ios',
     '-p',

@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { execa } from 'execa';
 import { EXPO_ENVIRONMENT, ROOT_DIRECTORY } from './environment.js';
 
@@ -8,4 +9,9 @@ export function runExpo(args, options) {
     preferLocal: true,
     ...options,
   });
+}
+
+/** Runs `expo export` on every core; Metro's default leaves one of two idle. */
+export function runExpoExport(args, options) {
+  return runExpo(['export', `--max-workers=${availableParallelism()}`, ...args], options);
 }
