@@ -1,29 +1,20 @@
-import { getBoundsOfCircle } from '@setward/domain/geo';
+import { getBoundsOfCircle, getDistanceMeters } from '@setward/domain/geo';
 import { isEligibleStop, JOURNEY_RADIUS_METERS } from '@setward/domain/journeys';
+import { MAX_IN_FILTER_VALUE_COUNT } from '@setward/domain/records';
 import chunk from 'lodash/chunk.js';
 import groupBy from 'lodash/groupBy.js';
 import orderBy from 'lodash/orderBy.js';
 import uniqBy from 'lodash/uniqBy.js';
-import { readNearbyPins } from '../catalog/readNearbyPins.js';
+import { readLeafPins } from '../catalog/readNearbyPins.js';
 
 export const MAX_CANDIDATE_COUNT = 80;
 // With MAX_CHECKED_STOP_COUNT, these bound a generation at 250 document reads at any catalog size.
 const MAX_LEAF_COUNT = 56;
 const MAX_LINK_COUNT = 110;
 const MAX_CHOSEN_SHOW_LINK_COUNT = 70;
-const MAX_IN_FILTER_VALUES = 30;
 
 async function readDocuments(query) {
   return (await query.get()).docs.map((snapshot) => snapshot.data());
-}
-
-async function readAreaPins(db, center) {
-  const pins = [];
-  const options = { maxLeafCount: MAX_LEAF_COUNT };
-  for await (const { pin } of readNearbyPins(db, center, JOURNEY_RADIUS_METERS, options)) {
-    pins.push(pin);
-  }
-  return pins;
 }
 
 // A pin names only its two best-known shows, so the chosen shows are looked up in the links.
@@ -53,7 +44,7 @@ async function readChosenShowLinks(db, center, showTitles) {
 /** Reads at most `maxCount` links that describe a scene, for the first of `locations` first. */
 async function readSceneLinks(db, locations, maxCount) {
   const links = [];
-  for (const group of chunk(locations, MAX_IN_FILTER_VALUES)) {
+  for (const group of chunk(locations, MAX_IN_FILTER_VALUE_COUNT)) {
     if (links.length < maxCount) {
       const ids = group.map(({ id }) => id);
       const query = db
@@ -68,15 +59,19 @@ async function readSceneLinks(db, locations, maxCount) {
 
 /**
  * Returns the summaries of the locations that the model may use: those of `showTitles` first, then
- * the best known. Each has `links`, the chosen shows' first.
+ * the best known, then the nearest. Each has `links`, the chosen shows' first.
  */
 export async function findCandidates(db, center, showTitles) {
   const [pins, chosenLinks] = await Promise.all([
-    readAreaPins(db, center),
+    readLeafPins(db, center, JOURNEY_RADIUS_METERS, MAX_LEAF_COUNT),
     readChosenShowLinks(db, center, showTitles),
   ]);
   const rankedLocations = [chosenLinks.map((link) => link.location), pins].flatMap((locations) =>
-    orderBy(locations, 'popularity', 'desc'),
+    orderBy(
+      locations,
+      ['popularity', (location) => getDistanceMeters(center, location)],
+      ['desc', 'asc'],
+    ),
   );
   const candidates = uniqBy(rankedLocations, 'id')
     .filter((location) => isEligibleStop(location, center))
