@@ -3,35 +3,41 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from './AppText';
 import BackButton from './BackButton';
+import { HeroLayoutContext } from './Hero';
 import ScreenFooter from './ScreenFooter';
 import SyncStatus from './SyncStatus';
-import { colors, spacing } from './theme';
+import { colors, sizes, spacing } from './theme';
 
-const COLLAPSE_SCROLL_OFFSET = 190;
+const BAR_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
 
-/** The frame of a screen that opens with a <Hero>. `title` appears once the hero scrolls away. */
+/**
+ * The frame of a screen that opens with a <Hero>. The bar becomes opaque when the hero's content
+ * reaches it, and shows `title` when half of that content is behind it.
+ */
 export default function HeroScreen({ title, hero, actions, footer, children }) {
   const { top, bottom } = useSafeAreaInsets();
-  const [isCollapsed, setIsCollapsed] = useState(false);
+  const [heroContent, setHeroContent] = useState({ top: Infinity, bottom: Infinity });
+  const [isBarOpaque, setIsBarOpaque] = useState(false);
+  const [isTitleVisible, setIsTitleVisible] = useState(false);
+
+  function handleScroll({ nativeEvent: { contentOffset } }) {
+    const barBottom = contentOffset.y + top + BAR_HEIGHT;
+    setIsBarOpaque(contentOffset.y > 0 && barBottom > heroContent.top);
+    setIsTitleVisible(barBottom > (heroContent.top + heroContent.bottom) / 2);
+  }
+
   const paddingBottom = spacing.xl + (footer ? 0 : bottom);
   return (
     <View style={styles.screen}>
-      <View
-        style={[styles.bar, isCollapsed && styles.collapsedBar, { paddingTop: top + spacing.sm }]}
-      >
+      <View style={[styles.bar, isBarOpaque && styles.opaqueBar, { paddingTop: top + spacing.sm }]}>
         <BackButton variant="floating" />
         <AppText variant="section" numberOfLines={1} style={styles.title}>
-          {isCollapsed && title}
+          {isTitleVisible && title}
         </AppText>
         {actions}
       </View>
-      <ScrollView
-        scrollEventThrottle={50}
-        onScroll={({ nativeEvent }) =>
-          setIsCollapsed(nativeEvent.contentOffset.y > COLLAPSE_SCROLL_OFFSET)
-        }
-      >
-        {hero}
+      <ScrollView scrollEventThrottle={16} onScroll={handleScroll}>
+        <HeroLayoutContext value={setHeroContent}>{hero}</HeroLayoutContext>
         <View style={[styles.content, { paddingBottom }]}>
           <SyncStatus />
           {children}
@@ -57,7 +63,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
     pointerEvents: 'box-none',
   },
-  collapsedBar: { backgroundColor: colors.bar, pointerEvents: 'auto' },
+  opaqueBar: { backgroundColor: colors.bar, pointerEvents: 'auto' },
   title: { flex: 1 },
   content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
 });
