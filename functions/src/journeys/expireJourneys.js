@@ -16,7 +16,7 @@ export const expireJourneys = defineTrigger({
       .limit(EXPIRY_BATCH_SIZE);
     let deletedCount;
     do {
-      // The transaction spares a journey that is saved between the query and the delete.
+      // The transaction prevents deleting a journey that is saved after the query.
       deletedCount = await db.runTransaction(async (transaction) => {
         const snapshot = await transaction.get(expiredJourneys);
         snapshot.forEach(({ ref }) => transaction.delete(ref));

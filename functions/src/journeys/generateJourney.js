@@ -3,6 +3,7 @@ import { DEFAULT_LOCALE } from '@setward/domain/enums';
 import { getPlanLocationIds, JOURNEY_GENRES, MIN_JOURNEY_STOPS } from '@setward/domain/journeys';
 import { generateJourneySchema, MAX_JOURNEY_TITLE_LENGTH } from '@setward/domain/schemas/journeys';
 import { toSingleLine } from '@setward/domain/singleLineText';
+import difference from 'lodash/difference.js';
 import partition from 'lodash/partition.js';
 import { AI_TIMEOUT_MS } from '../adapters/createAiModel.js';
 import { createError } from '../core/createError.js';
@@ -18,6 +19,8 @@ import {
 } from './journeyQuota.js';
 
 const POLL_INTERVAL_MS = 1000;
+// After a longer wait, a model call of AI_TIMEOUT_MS could exceed GENERATION_TIMEOUT_SECONDS.
+const MAX_START_DELAY_MS = 5000;
 
 function assertEnoughLocations(locations) {
   if (locations.length < MIN_JOURNEY_STOPS) {
@@ -31,15 +34,23 @@ function assertEnoughLocations(locations) {
 
 /** Resolves to the result of reserveJourney once no other call is generating `journeyId`. */
 async function waitForReservation(context, journeyId) {
-  const deadlineMs = context.getNowMs() + AI_TIMEOUT_MS;
-  while (context.getNowMs() < deadlineMs) {
+  const startMs = context.getNowMs();
+  for (let waitMs = 0; waitMs < AI_TIMEOUT_MS; waitMs = context.getNowMs() - startMs) {
     const result = await reserveJourney(context, journeyId);
+    if (result.reservation && waitMs > MAX_START_DELAY_MS) {
+      await releaseReservation(context, result.reservation);
+      break;
+    }
     if (result.journey || result.reservation) {
       return result;
     }
     await sleep(POLL_INTERVAL_MS);
   }
-  throw createError('deadline-exceeded', 'ai_timeout', `Journey ${journeyId} is still reserved`);
+  throw createError(
+    'deadline-exceeded',
+    'ai_timeout',
+    `Timed out waiting for another call with journey_id ${journeyId}`,
+  );
 }
 
 async function composeJourney({ db, aiModel, logger }, request) {
@@ -57,7 +68,12 @@ async function composeJourney({ db, aiModel, logger }, request) {
   const { plan, locations } = await checkPlan(db, reply.plan, request);
   assertEnoughLocations(locations);
   const title = toSingleLine(toSingleLine(reply.title) || request.area, MAX_JOURNEY_TITLE_LENGTH);
-  return { fields: { ...request, title, plan }, locations };
+  const unmatchedShows = difference(
+    showTitles,
+    candidates.flatMap(({ links }) => links.map(({ show }) => show.title)),
+    candidates.flatMap((candidate) => candidate.show_titles),
+  );
+  return { fields: { ...request, title, plan, unmatched_shows: unmatchedShows }, locations };
 }
 
 /** Replies with the journey and `locations`, the summaries of its stops. */

@@ -100,6 +100,12 @@ test('sends MAX_CANDIDATE_COUNT candidates: the chosen shows’ first, then by p
   assert.equal(input.candidates[0].shows[0].title, 'Short 1');
 });
 
+test('lists the chosen shows that have no candidate in unmatched_shows', async (testContext) => {
+  const { requestJourney } = await createJourneyContext(testContext, services);
+  const journey = await requestJourney({ interests: ['Amélie', 'Lagoon', 'comedy'] });
+  assert.deepEqual(journey.unmatched_shows, ['Lagoon']);
+});
+
 test('finds a chosen show across the antimeridian', async (testContext) => {
   const input = await captureModelInput(testContext, {
     ...ANTIMERIDIAN_CENTER,

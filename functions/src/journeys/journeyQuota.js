@@ -1,5 +1,5 @@
 // quotas/{uid}.journeys lists `{ id, is_reserved, expires_at }`. An entry counts against the limit
-// until it expires, so the reservation of a function that dies frees itself.
+// until it expires, so the reservation of a terminated invocation needs no cleanup.
 import { getJourneyAllowance } from '@setward/domain/journeys';
 import { toRecord } from '@setward/domain/records';
 import { DAY_MS, HOUR_MS } from '@setward/domain/time';
@@ -103,7 +103,7 @@ export function commitJourney(context, reservation, fields) {
   });
 }
 
-/** Frees the reservation at once. If this write fails, the reservation still expires. */
+/** Removes the reservation. If this write fails, the reservation still expires. */
 export async function releaseReservation({ db, uid, logger }, reservation) {
   await db
     .doc(`quotas/${uid}`)

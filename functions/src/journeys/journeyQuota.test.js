@@ -103,6 +103,22 @@ describe('the journey quota', { concurrency: true }, () => {
     assert.equal((await context.requestJourney({ journey_id: 'interrupted' })).id, 'interrupted');
   });
 
+  test('does not call the model after a long wait for the reservation of another call', async (testContext) => {
+    const db = Object.create(services.db);
+    const context = await createJourneyContext(testContext, { ...services, db });
+    await reserveJourney(context, 'stalled');
+    context.clock.nowMs += RESERVATION_TTL_MS / 2;
+    db.runTransaction = (update) =>
+      services.db.runTransaction(update).finally(() => {
+        context.clock.nowMs += RESERVATION_TTL_MS / 2;
+      });
+    await assert.rejects(context.requestJourney({ journey_id: 'stalled' }), {
+      details: { reason: 'ai_timeout' },
+    });
+    assert.deepEqual(context.requests, []);
+    assert.deepEqual(await context.readUsage(), { journeyCount: 0, quotaEntryCount: 0 });
+  });
+
   test('counts a failed attempt against ATTEMPT_LIMIT', async (testContext) => {
     const { db, uid, clock, requestJourney } = await createJourneyContext(testContext, services, {
       getReply: () => ({ status: 503 }),

@@ -56,7 +56,6 @@ export const saveRoute = defineCallable({
         idempotency_keys: appliedKeys
           .concat(idempotencyKey ?? [])
           .slice(-MAX_IDEMPOTENCY_KEY_COUNT),
-        last_route_id: routeId,
       });
     });
   },

@@ -2,7 +2,8 @@ import { getDistanceMeters } from '@setward/domain/geo';
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 
-const MIN_NAMESAKE_DISTANCE_METERS = 100_000;
+// Locations with the same city name that are farther apart belong to different cities.
+const MAX_CITY_DIAMETER_METERS = 100_000;
 
 /**
  * Sorts saved locations that are ordered by recency. Sorting by name or distance puts unavailable
@@ -23,18 +24,17 @@ export function sortFavorites(locations, { sortOrder, position, collator }) {
 /** Returns one array of locations for each city, in the order of each city's first location. */
 export function groupByCity(locations) {
   const groups = [];
-  const namesakeGroupsByKey = new Map();
+  const groupsByCityKey = new Map();
   for (const location of locations) {
     const key = `${location.country_code}/${location.city.toLowerCase()}`;
-    const namesakeGroups = namesakeGroupsByKey.get(key) ?? [];
-    let group = namesakeGroups.find(
-      ([first]) =>
-        !location.city || getDistanceMeters(first, location) < MIN_NAMESAKE_DISTANCE_METERS,
+    const sameNameGroups = groupsByCityKey.get(key) ?? [];
+    let group = sameNameGroups.find(
+      ([first]) => !location.city || getDistanceMeters(first, location) < MAX_CITY_DIAMETER_METERS,
     );
     if (!group) {
       group = [];
       groups.push(group);
-      namesakeGroupsByKey.set(key, [...namesakeGroups, group]);
+      groupsByCityKey.set(key, [...sameNameGroups, group]);
     }
     group.push(location);
   }

@@ -18,7 +18,7 @@ export default function MeScreen({ navigation }) {
   const settingsButton = (
     <IconButton
       icon="settings-outline"
-      label={t('profile.settings')}
+      label={t('settings.title')}
       onPress={() => navigation.navigate('Settings')}
     />
   );

@@ -1,7 +1,7 @@
 import { MEDIA_TYPES } from '@setward/domain/enums';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import EmptyState from '../../ui/EmptyState';
 import IconButton from '../../ui/IconButton';
@@ -9,7 +9,8 @@ import RecordList from '../../ui/RecordList';
 import Screen from '../../ui/Screen';
 import SegmentedControl from '../../ui/SegmentedControl';
 import Skeleton from '../../ui/Skeleton';
-import { sizes, spacing } from '../../ui/theme';
+import { spacing } from '../../ui/theme';
+import { useContentWidth } from '../../ui/useContentWidth';
 import { useCatalogPicker } from '../catalog/hooks/useCatalogPicker';
 import WatchlistCard from './components/WatchlistCard';
 import { watchlist } from './watchlist';
@@ -24,8 +25,7 @@ export default function WatchlistScreen() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const pickRecord = useCatalogPicker();
-  const screenWidth = Math.min(useWindowDimensions().width, sizes.maxContentWidth);
-  const cardWidth = (screenWidth - 2 * GRID_PADDING) / COLUMN_COUNT - COLUMN_GAP;
+  const cardWidth = (useContentWidth() + COLUMN_GAP) / COLUMN_COUNT - COLUMN_GAP;
   const shows = useSelector(watchlist.selectItems);
   const isLoading = useSelector(watchlist.selectIsLoading);
   const isEmpty = useSelector((state) => watchlist.selectIds(state).length === 0);

@@ -9,6 +9,7 @@ import Chip from '../../../ui/Chip';
 import Notice from '../../../ui/Notice';
 import SegmentedControl from '../../../ui/SegmentedControl';
 import { spacing } from '../../../ui/theme';
+import { showErrorToast } from '../../../ui/toast';
 import { useDeferredSelector } from '../../../ui/useDeferredSelector';
 import { selectDownloadedFavoriteCount, selectFavoriteCount } from '../favoriteSelectors';
 import { favoriteViewChanged, selectFavoriteView, SORT_ORDERS } from '../favoriteViewSlice';
@@ -27,7 +28,7 @@ export default function FavoriteControls() {
     dispatch(favoriteViewChanged({ sortOrder: nextSortOrder }));
     if (nextSortOrder === 'distance' && !hasPosition) {
       setIsLocating(true);
-      await dispatch(requestPosition());
+      await dispatch(requestPosition()).catch(showErrorToast);
       setIsLocating(false);
     }
   }
@@ -43,7 +44,9 @@ export default function FavoriteControls() {
         <Notice
           message={t(isLocating ? 'favorites.locating' : 'favorites.noPosition')}
           actionLabel={t('common.openSettings')}
-          onAction={isLocating ? undefined : () => positionProvider.openSettings()}
+          onAction={
+            isLocating ? undefined : () => positionProvider.openSettings().catch(showErrorToast)
+          }
         />
       )}
       <View style={styles.summary}>

@@ -7,12 +7,14 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { requestPosition } from '../../../core/positionSlice';
+import { useServices } from '../../../core/services';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useDialogs } from '../../../ui/dialogs/useDialogs';
 import ListGroup from '../../../ui/ListGroup';
 import ListRow from '../../../ui/ListRow';
 import Notice from '../../../ui/Notice';
 import { colors, spacing } from '../../../ui/theme';
+import { showErrorToast } from '../../../ui/toast';
 import CatalogPicker from '../../catalog/components/CatalogPicker';
 import { selectLastMapView } from '../../catalog/mapViewSlice';
 
@@ -22,6 +24,7 @@ const CENTER_PRECISION = 2;
 function PointOptions({ onSelect }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const { positionProvider } = useServices();
   const mapView = useSelector(selectLastMapView);
   const [positionStatus, setPositionStatus] = useState('idle');
 
@@ -31,9 +34,9 @@ function PointOptions({ onSelect }) {
 
   async function selectPosition() {
     setPositionStatus('pending');
-    const { point } = await dispatch(requestPosition());
-    if (point) {
-      selectPoint(t('journeys.nearMe'), point);
+    const position = await dispatch(requestPosition()).catch(showErrorToast);
+    if (position?.point) {
+      selectPoint(t('journeys.nearMe'), position.point);
     } else {
       setPositionStatus('failed');
     }
@@ -61,7 +64,14 @@ function PointOptions({ onSelect }) {
           />
         )}
       </ListGroup>
-      {positionStatus === 'failed' && <Notice tone="error" message={t('journeys.noPosition')} />}
+      {positionStatus === 'failed' && (
+        <Notice
+          tone="error"
+          message={t('journeys.noPosition')}
+          actionLabel={t('common.openSettings')}
+          onAction={() => positionProvider.openSettings().catch(showErrorToast)}
+        />
+      )}
     </View>
   );
 }

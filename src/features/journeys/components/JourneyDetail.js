@@ -15,6 +15,7 @@ import Hero from '../../../ui/Hero';
 import HeroScreen from '../../../ui/HeroScreen';
 import IconButton from '../../../ui/IconButton';
 import Notice from '../../../ui/Notice';
+import HeroTitle from '../../catalog/components/HeroTitle';
 import LocationPicture from '../../catalog/components/LocationPicture';
 import { useStops } from '../../routes/hooks/useStops';
 import { shareItineraryText } from '../../routes/services/shareItinerary';
@@ -65,9 +66,7 @@ export default function JourneyDetail({ journey }) {
       height={224}
       picture={<LocationPicture location={coverStop} style={StyleSheet.absoluteFill} />}
     >
-      <AppText role="heading" variant="display">
-        {title}
-      </AppText>
+      <HeroTitle text={title} />
       <AppText variant="secondary" color="body">
         {[formatJourneyCaption(t, journey), !journey.is_saved && allowance.text]
           .filter(Boolean)
@@ -120,6 +119,13 @@ export default function JourneyDetail({ journey }) {
     <HeroScreen title={title} hero={hero} actions={actions} footer={footer}>
       {plan.length < days && (
         <Notice message={t('journeys.fewLocations', { count: plan.length })} />
+      )}
+      {journey.unmatched_shows?.length > 0 && (
+        <Notice
+          message={t('journeys.unmatchedShows', {
+            titles: journey.unmatched_shows.join(t('catalog.listSeparator')),
+          })}
+        />
       )}
       {plan.length > 1 && <DayTabs plan={plan} dayIndex={dayIndex} onChange={setDayIndex} />}
       <JourneyDay

@@ -20,18 +20,19 @@ export default function AddStopsButton({ route }) {
   const pickRecord = useCatalogPicker();
 
   async function pickStops() {
-    const shouldSearchCatalog = await showSheet({
+    const catalogSearch = await showSheet({
       title: t('routes.addFromFavorites'),
       isTall: true,
       renderContent: (close) => (
         <FavoritesPicker
           routeId={route.id}
-          onSearchCatalog={() => close(true)}
-          onDone={() => close(false)}
+          onSearchCatalog={(initialText) => close({ initialText })}
+          onDone={() => close()}
         />
       ),
     });
-    const location = shouldSearchCatalog && (await pickRecord('locations', t('routes.addToRoute')));
+    const location =
+      catalogSearch && (await pickRecord('locations', t('routes.addToRoute'), catalogSearch));
     if (location) {
       const stopIds = selectEditableRoute(getState(), route.id).stop_ids;
       dispatch(storeLocationSummary(location));

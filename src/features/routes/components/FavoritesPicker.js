@@ -87,9 +87,9 @@ export default function FavoritesPicker({ routeId, onSearchCatalog, onDone }) {
         <ButtonRow>
           <Button
             variant="secondary"
-            label={t('routes.searchAllPlaces')}
+            label={t('routes.searchCatalog')}
             disabled={isFull}
-            onPress={onSearchCatalog}
+            onPress={() => onSearchCatalog(text)}
           />
           <Button label={t('common.done')} onPress={onDone} />
         </ButtonRow>

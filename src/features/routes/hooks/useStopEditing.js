@@ -42,7 +42,7 @@ export function useStopEditing({ id: routeId, stop_ids: stopIds }) {
       },
       {
         icon: 'location-outline',
-        title: t('routes.viewPlace'),
+        title: t('routes.viewLocation'),
         onPress: () => dispatch(navigateTo('Location', { locationId: stop.id })),
       },
     ];
