@@ -7,12 +7,13 @@ import { createRouteDocument } from '../dev/seed/seedPlans.js';
 import { connectToStack } from '../dev/stack/connectToStack.js';
 import { buildPost } from '../functions/src/community/buildPost.js';
 import { publishLocations } from '../functions/src/testing/publishLocations.js';
-import { createJourney, getField, reportTarget, saveAsOtherCurator } from './support/admin.js';
+import { createJourney, reportTarget, saveAsOtherCurator } from './support/admin.js';
 import { createTestAccount } from './support/createAppDriver.js';
 import { createMapDriver } from './support/createMapDriver.js';
 import { expect, test } from './support/fixtures.js';
+import { getButton, getField, getVisibleText } from './support/locators.js';
 import { pickPhotos, readUpload } from './support/photos.js';
-import { getButton } from './support/plans.js';
+import { readField } from './support/stack.js';
 
 const services = connectToStack();
 
@@ -23,10 +24,6 @@ function createUniqueName(prefix) {
 /** Returns a point in Siberia, where no other test has a location. */
 function createIsolatedPoint() {
   return { lat: randomInt(6200, 6900) / 100, lng: randomInt(9000, 13_000) / 100 };
-}
-
-function getVisibleText(page, text) {
-  return page.getByText(text).filter({ visible: true }).first();
 }
 
 /** Navigates inside the running app, where page.goto would restart it. */
@@ -196,7 +193,6 @@ test('a curator keeps a reported post hidden, suspends its author and undoes bot
   const postId = randomUUID();
   const post = buildPost({ authorId: author.uid, kind: 'story', text, createdAtMs: 0 });
   await services.db.doc(`posts/${postId}`).set(post);
-  const readField = async (path, field) => (await services.db.doc(path).get()).get(field);
   const readPostState = () => readField(`posts/${postId}`, 'state');
   await reportTarget('post', postId, ['spam', 'spam', 'offensive'], 30 * DAY_MS);
   await app.openAsMember('/admin', { kind: 'curator' });

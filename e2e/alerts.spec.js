@@ -2,8 +2,10 @@ import { offsetPoint } from '@setward/domain/testing/offsetPoint';
 import { connectToStack } from '../dev/stack/connectToStack.js';
 import { readUserTokens } from '../functions/src/alerts/pushTokens.js';
 import { readNearbyPins } from '../functions/src/catalog/readNearbyPins.js';
-import { readAlnwickCastle, updateDevice } from './support/alerts.js';
+import { readLocation } from './support/catalog.js';
+import { updateDevice, waitForBackgroundTask } from './support/device.js';
 import { expect, test } from './support/fixtures.js';
+import { readField, requestDevServer } from './support/stack.js';
 
 const ST_PAULS_CATHEDRAL = { lat: 51.5138, lng: -0.0983 };
 
@@ -14,9 +16,7 @@ const readTokens = (uid) => readUserTokens(connectToStack().db, uid);
 
 async function readSends(uid) {
   const [{ token }] = await readTokens(uid);
-  return (
-    await fetch(`${connectToStack().addresses.devServerUrl}/push/sends?token=${token}`)
-  ).json();
+  return (await requestDevServer('GET', `/push/sends?token=${token}`)).json();
 }
 
 async function acceptDisclosure(page) {
@@ -27,7 +27,7 @@ async function acceptDisclosure(page) {
 
 async function enableAlerts(page) {
   await acceptDisclosure(page);
-  await page.waitForFunction(() => window.setwardDev.fakeDevice.getState().isTaskRunning);
+  await waitForBackgroundTask(page);
 }
 
 async function openDeviceSection(page) {
@@ -53,7 +53,7 @@ test('acceptance check 7: one push 600 m from an isolated location, and no secon
   await getNotice(page, /Alnwick Castle.+ was filmed 600 m from you\./)
     .getByText('Alnwick Castle')
     .tap();
-  const castle = await readAlnwickCastle();
+  const castle = await readLocation('Alnwick Castle');
   await expect(page).toHaveURL(`/locations/${castle.id}`);
 
   await updateDevice(page, { position: offsetPoint(castle, 600) });
@@ -91,7 +91,7 @@ test('acceptance check 7: one push in central London, where several locations ar
 
   // A new radius makes the phone call again, so the server has to withhold the second push.
   await page.getByRole('slider').tap();
-  const readRadiusMeters = async () => (await db.doc(`users/${uid}`).get()).get('alert_radius_m');
+  const readRadiusMeters = () => readField(`users/${uid}`, 'alert_radius_m');
   await expect.poll(readRadiusMeters).toBeGreaterThan(2500);
   await updateDevice(page, { position });
   expect(

@@ -1,18 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { getLocationId } from '@setward/domain/catalogIds';
 import { getRelationId } from '@setward/domain/records';
 import { connectToStack } from '../dev/stack/connectToStack.js';
-import { createPost, findButton, findPost } from './support/community.js';
+import { getLocationIdByName } from './support/catalog.js';
+import { createPost, findPost } from './support/community.js';
 import { createTestAccount } from './support/createAppDriver.js';
 import { expect, test } from './support/fixtures.js';
-import { createPhoto, pickPhotos, readUpload } from './support/photos.js';
+import { getFirstButton } from './support/locators.js';
+import { createPhoto, pickPhotos, readUpload, UPLOAD_URL_PATTERN } from './support/photos.js';
+import { findDocuments } from './support/stack.js';
 
-const MAVORA_LAKES_ID = getLocationId('Q86665819');
-
-async function readDocuments(collection, field, value) {
-  const { docs } = await connectToStack().db.collection(collection).where(field, '==', value).get();
-  return docs.map((snapshot) => snapshot.data());
-}
+const MAVORA_LAKES_ID = getLocationIdByName('Mavora Lakes');
 
 function createFollow(follower_id, followee_id) {
   return connectToStack()
@@ -28,18 +25,18 @@ test('acceptance check 8: a post of a followed user appears in Following', async
   const text = `Found the bench ${randomUUID()}`;
   const author = await otherApp.openAsMember('/community', { displayName: 'Blake' });
   await app.openAsMember(`/profiles/${author.uid}`);
-  await findButton(page, 'Follow').tap();
-  await expect(findButton(page, '1 Follower')).toBeVisible();
-  await findButton(page, 'Back').tap();
+  await getFirstButton(page, 'Follow').tap();
+  await expect(getFirstButton(page, '1 Follower')).toBeVisible();
+  await getFirstButton(page, 'Back').tap();
   await page.getByRole('tab', { name: 'Community' }).tap();
   await page.getByRole('tab', { name: 'Following' }).tap();
   await expect(page.getByText('People to follow')).toBeVisible();
 
-  await findButton(otherApp.page, 'New post').tap();
+  await getFirstButton(otherApp.page, 'New post').tap();
   await otherApp.page.getByRole('radio', { name: 'Story' }).tap();
   await otherApp.page.getByLabel('Your story').fill(text);
-  await findButton(otherApp.page, 'Publish').tap();
-  await findButton(otherApp.page, 'Accept and publish').tap();
+  await getFirstButton(otherApp.page, 'Publish').tap();
+  await getFirstButton(otherApp.page, 'Accept and publish').tap();
 
   await expect(findPost(otherApp.page, text)).toBeVisible();
   await expect(findPost(page, text)).toContainText('Blake');
@@ -55,8 +52,8 @@ test('acceptance check 9: a block hides posts and disables Follow', async ({
   const text = `Sunrise at the gate ${randomUUID()}`;
   const blocker = await app.openAsMember('/me');
   const blocked = await otherApp.openAsMember(`/profiles/${blocker.uid}`, { displayName: 'Blake' });
-  await findButton(otherApp.page, 'Follow').tap();
-  await expect(findButton(otherApp.page, '1 Follower')).toBeVisible();
+  await getFirstButton(otherApp.page, 'Follow').tap();
+  await expect(getFirstButton(otherApp.page, '1 Follower')).toBeVisible();
   await createFollow(blocker.uid, blocked.uid);
   await createPost(blocked.uid, { text });
   await page.getByRole('tab', { name: 'Community' }).tap();
@@ -66,12 +63,12 @@ test('acceptance check 9: a block hides posts and disables Follow', async ({
   await page.getByRole('tab', { name: 'Following' }).tap();
   await expect(findPost(page, text)).toContainText('Blake');
   await findPost(page, text).getByLabel('Post options').tap();
-  await findButton(page, 'Block Blake').tap();
-  await findButton(page, 'Block').tap();
+  await getFirstButton(page, 'Block Blake').tap();
+  await getFirstButton(page, 'Block').tap();
   await expect(findPost(page, text)).toBeHidden();
-  await expect(findButton(otherApp.page, 'Follow')).toBeDisabled();
-  await expect(findButton(otherApp.page, '0 Followers')).toBeVisible();
-  await expect.poll(() => readDocuments('follows', 'follower_id', blocker.uid)).toEqual([]);
+  await expect(getFirstButton(otherApp.page, 'Follow')).toBeDisabled();
+  await expect(getFirstButton(otherApp.page, '0 Followers')).toBeVisible();
+  await expect.poll(() => findDocuments('follows', 'follower_id', blocker.uid)).toEqual([]);
 
   // Offline, Recent shows the page that was cached before the block.
   await app.setOffline(true);
@@ -81,8 +78,8 @@ test('acceptance check 9: a block hides posts and disables Follow', async ({
 
   await app.setOffline(false);
   await page.goto('/settings/blocked');
-  await findButton(page, 'Unblock').tap();
-  await expect(findButton(otherApp.page, 'Follow')).toBeEnabled();
+  await getFirstButton(page, 'Unblock').tap();
+  await expect(getFirstButton(otherApp.page, 'Follow')).toBeEnabled();
 });
 
 test('a guest pages through Recent, and a new post does not move the list', async ({ page }) => {
@@ -103,12 +100,12 @@ test('a guest pages through Recent, and a new post does not move the list', asyn
     text,
     photos: ['memory://artwork/castle/dusk.svg'],
   });
-  await expect(findButton(page, 'Show new posts')).toBeVisible();
+  await expect(getFirstButton(page, 'Show new posts')).toBeVisible();
   expect(await oldPost.boundingBox()).toEqual(expectedBox);
   // A post of a parallel test can bring up the button before this one has arrived.
   await expect(async () => {
-    if (await findButton(page, 'Show new posts').isVisible()) {
-      await findButton(page, 'Show new posts').tap();
+    if (await getFirstButton(page, 'Show new posts').isVisible()) {
+      await getFirstButton(page, 'Show new posts').tap();
     }
     await expect(findPost(page, text)).toBeVisible({ timeout: 1000 });
   }).toPass();
@@ -122,38 +119,38 @@ test('a draft survives a failed upload and a restart, and is posted once', async
 }) => {
   const text = `Bring insect repellent ${randomUUID()}`;
   let uploadCount = 0;
-  await page.route(/X-Amz-Signature/, (route) => {
+  await page.route(UPLOAD_URL_PATTERN, (route) => {
     uploadCount += 1;
     return uploadCount === 2 ? route.abort() : route.continue();
   });
   const { uid } = await app.openAsMember(`/locations/${MAVORA_LAKES_ID}`, {
     user: { terms_accepted_at: new Date() },
   });
-  await findButton(page, 'Write a recommendation').tap();
+  await getFirstButton(page, 'Write a recommendation').tap();
   await page.getByLabel('Your tip').fill(text);
-  await findButton(page, 'Publish').tap();
+  await getFirstButton(page, 'Publish').tap();
   await expect(page.getByText('Give it 1 to 5 stars.')).toBeVisible();
   await page.getByRole('radio', { name: '4 stars' }).tap();
   const files = [await createPhoto(page), await createPhoto(page, { hue: 120 })];
-  await pickPhotos(findButton(page, 'Add photos'), files);
-  await expect(findButton(page, 'Remove photo 2')).toBeEnabled();
-  await findButton(page, 'Publish').tap();
+  await pickPhotos(getFirstButton(page, 'Add photos'), files);
+  await expect(getFirstButton(page, 'Remove photo 2')).toBeEnabled();
+  await getFirstButton(page, 'Publish').tap();
   await expect(page.getByText('Your post is kept as a draft.')).toBeVisible();
 
   await app.setOffline(true);
   await page.goto('/me/posts');
   await page.getByText(text).tap();
-  await expect(findButton(page, 'Remove photo 2')).toBeVisible();
+  await expect(getFirstButton(page, 'Remove photo 2')).toBeVisible();
   await expect(page.getByText('You can publish once you’re back online.')).toBeVisible();
-  await expect(findButton(page, 'Publish')).toBeDisabled();
+  await expect(getFirstButton(page, 'Publish')).toBeDisabled();
 
   // The request succeeds and its reply is lost.
   await page.route('**/publishPost', (route) => route.fetch().then(() => route.abort()));
   await app.setOffline(false);
-  await findButton(page, 'Publish').tap();
+  await getFirstButton(page, 'Publish').tap();
   await expect(findPost(page, text)).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Drafts' })).toBeHidden();
-  const posts = await readDocuments('posts', 'author_id', uid);
+  const posts = await findDocuments('posts', 'author_id', uid);
   expect(posts).toMatchObject([{ rating: 4, location_id: MAVORA_LAKES_ID }]);
   expect(uploadCount).toBe(3);
   const readUploads = () => Promise.all(posts[0].photos.map(readUpload));
@@ -162,7 +159,7 @@ test('a draft survives a failed upload and a restart, and is posted once', async
   await findPost(page, text).getByRole('link', { name: 'Mavora Lakes' }).tap();
   await expect(page.getByText('1 rating')).toBeVisible();
   await findPost(page, text).getByLabel('Post options').tap();
-  await findButton(page, 'Delete post').tap();
+  await getFirstButton(page, 'Delete post').tap();
   await expect(findPost(page, text)).toBeHidden();
   await expect.poll(readUploads).toEqual([null, null]);
 });
@@ -177,12 +174,12 @@ test('the third reporter hides a post, and a repeated report counts once', async
   await app.openAsMember(`/profiles/${author.uid}`);
   for (const name of [/^Spam/, /^Offensive/]) {
     await findPost(page, text).getByLabel('Post options').tap();
-    await findButton(page, 'Report post').tap();
-    await findButton(page, name).tap();
+    await getFirstButton(page, 'Report post').tap();
+    await getFirstButton(page, name).tap();
     await app.waitForEmptyQueue();
     expect(await page.getByText('A change couldn’t be saved.').count()).toBe(0);
   }
-  const reports = await readDocuments('reports', 'target_id', postId);
+  const reports = await findDocuments('reports', 'target_id', postId);
   expect(reports).toMatchObject([{ reason: 'spam', state: 'open' }]);
 
   for (const { uid } of await Promise.all([createTestAccount(), createTestAccount()])) {

@@ -1,22 +1,12 @@
-import { getLocationId } from '@setward/domain/catalogIds';
-import { getRelationId } from '@setward/domain/records';
 import { connectToStack } from '../dev/stack/connectToStack.js';
+import { TOWER_BRIDGE_ID } from './support/catalog.js';
 import { expect, test } from './support/fixtures.js';
-
-const LOCATION_ID = getLocationId('Q83125');
-const LOCATION_PATH = `/locations/${LOCATION_ID}`;
+import { getButtonContaining } from './support/locators.js';
+import { TOWER_BRIDGE_PATH } from './support/pages.js';
+import { hasFavorite } from './support/stack.js';
 
 const getTitle = (page) => page.getByRole('heading', { name: 'Tower Bridge' }).first();
-const getButton = (page, name) => page.getByRole('button', { name }).first();
 const getSyncStatus = (page) => page.getByRole('status').filter({ hasText: /offline|to sync/ });
-
-async function hasFavorite(uid) {
-  return (
-    await connectToStack()
-      .db.doc(`favorites/${getRelationId(uid, LOCATION_ID)}`)
-      .get()
-  ).exists;
-}
 
 /** Applies `handleRoute` to the page's requests to an emulator, and returns its undo function. */
 async function interceptEmulator(page, name, handleRoute) {
@@ -27,7 +17,7 @@ async function interceptEmulator(page, name, handleRoute) {
 }
 
 async function openCachedLocation(app) {
-  const account = await app.openAsMember(LOCATION_PATH);
+  const account = await app.openAsMember(TOWER_BRIDGE_PATH);
   await expect(getTitle(app.page)).toBeVisible();
   await app.page.waitForFunction(() =>
     Object.keys(localStorage).some((key) => key.includes('/record/profiles/')),
@@ -47,13 +37,13 @@ for (const [state, handleRoute] of [
     const restoreFirestore = await interceptEmulator(page, 'firestore', handleRoute);
     await page.reload();
 
-    await getButton(page, 'Add to favorites').tap();
+    await getButtonContaining(page, 'Add to favorites').first().tap();
     await expect(getSyncStatus(page)).toContainText('You’re offline · 1 change waiting to sync');
-    expect(await hasFavorite(uid)).toBe(false);
+    expect(await hasFavorite(uid, TOWER_BRIDGE_ID)).toBe(false);
 
     await restoreFirestore();
     await expect(getSyncStatus(page)).toBeHidden();
-    await expect.poll(() => hasFavorite(uid)).toBe(true);
+    await expect.poll(() => hasFavorite(uid, TOWER_BRIDGE_ID)).toBe(true);
   });
 }
 
@@ -84,7 +74,7 @@ test('reports full storage, and stores the offline change once there is space', 
       throw new DOMException('The quota is exceeded', 'QuotaExceededError');
     };
   });
-  await getButton(page, 'Add to favorites').tap();
+  await getButtonContaining(page, 'Add to favorites').first().tap();
   await expect(page.getByText('Your phone’s storage is full')).toBeVisible();
 
   await page.evaluate(() => {
@@ -95,12 +85,12 @@ test('reports full storage, and stores the offline change once there is space', 
   );
   await page.reload();
   await app.setOffline(false);
-  await expect.poll(() => hasFavorite(uid)).toBe(true);
+  await expect.poll(() => hasFavorite(uid, TOWER_BRIDGE_ID)).toBe(true);
 });
 
 test('starts and recovers when every stored entry is corrupt', async ({ app, page }) => {
   await openCachedLocation(app);
-  await getButton(page, 'Add to favorites').tap();
+  await getButtonContaining(page, 'Add to favorites').first().tap();
   await app.waitForEmptyQueue();
 
   for (const corruptValue of ['{"usedAt":1,"da', '[7]']) {
@@ -111,6 +101,6 @@ test('starts and recovers when every stored entry is corrupt', async ({ app, pag
     }, corruptValue);
     await page.reload();
     await expect(getTitle(page)).toBeVisible();
-    await expect(getButton(page, 'Remove from favorites')).toBeVisible();
+    await expect(getButtonContaining(page, 'Remove from favorites').first()).toBeVisible();
   }
 });

@@ -1,9 +1,8 @@
+import { getLocationIdByName, LONDON_STOP_NAMES } from './support/catalog.js';
 import { expect, test } from './support/fixtures.js';
+import { getButton } from './support/locators.js';
 import {
   expectStops,
-  getButton,
-  getStopId,
-  LONDON_STOP_NAMES,
   queueAiReply,
   readUserRecords,
   saveFavorites,
@@ -18,7 +17,10 @@ const [KINGS_CROSS, TOWER_BRIDGE, ST_PAULS, LEADENHALL] = LONDON_STOP_NAMES;
 function createDayPlan(day, stopNames) {
   return {
     day,
-    stops: stopNames.map((name) => ({ location_id: getStopId(name), note: `A note on ${name}.` })),
+    stops: stopNames.map((name) => ({
+      location_id: getLocationIdByName(name),
+      note: `A note on ${name}.`,
+    })),
   };
 }
 

@@ -1,6 +1,6 @@
-import { connectToStack } from '../dev/stack/connectToStack.js';
 import { createMapDriver } from './support/createMapDriver.js';
 import { expect, test } from './support/fixtures.js';
+import { readDocument } from './support/stack.js';
 
 test('acceptance check 1: a guest opens a pin, its card and the location', async ({ page }) => {
   const map = createMapDriver(page);
@@ -18,7 +18,7 @@ test('acceptance check 1: a guest opens a pin, its card and the location', async
   await map.card.getByText('Hampton Court Palace').tap();
   await expect(page).toHaveURL(/\/locations\//);
   const locationId = new URL(page.url()).pathname.split('/').at(-1);
-  const location = (await connectToStack().db.doc(`locations/${locationId}`).get()).data();
+  const location = await readDocument(`locations/${locationId}`);
   await expect(page.getByRole('button', { name: /^Open photo 1 of/ })).toBeVisible();
   await expect(page.getByText(location.story)).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Filmed here' })).toBeVisible();

@@ -3,9 +3,9 @@ import { SHOW_CACHE_DURATION_MS } from '@setward/domain/showDetails';
 import { connectToStack } from '../dev/stack/connectToStack.js';
 import { setLocationState } from '../functions/src/catalog/setLocationState.js';
 import { expect, test } from './support/fixtures.js';
+import { getButtonContaining, getVisibleText } from './support/locators.js';
 import {
   getShowPath,
-  getVisibleText,
   publishLargePages,
   publishRemoteLocation,
   putTmdbShow,
@@ -22,13 +22,9 @@ function createFilm() {
   return { title: `Vault ${tmdbId}`, year: 2003, media_type: 'movie', tmdb_id: tmdbId };
 }
 
-function getButton(page, name) {
-  return page.getByRole('button', { name });
-}
-
 async function expectVisibleTexts(page, texts) {
   for (const text of texts) {
-    await expect(getVisibleText(page, text).first()).toBeVisible();
+    await expect(getVisibleText(page, text)).toBeVisible();
   }
 }
 
@@ -47,7 +43,7 @@ async function expectIntactImages(page, containers) {
 
 /** Scrolls past the first page of links, and checks that the mounted rows stay bounded. */
 async function expectPagedRows(page, rowNamePattern) {
-  const rows = getButton(page, rowNamePattern);
+  const rows = getButtonContaining(page, rowNamePattern);
   const seenTexts = new Set();
   await page.mouse.move(200, 400);
   await expect
@@ -77,10 +73,10 @@ test('Location detail has every section, and its actions work', async ({ app, pa
     'From travelers',
   ]);
 
-  await getButton(page, 'Open photo 2 of 3').tap();
+  await getButtonContaining(page, 'Open photo 2 of 3').tap();
   const viewer = page.getByRole('dialog', { name: 'Photos' });
   await expect(viewer.getByAltText('Photo 2 of 3')).toBeInViewport({ ratio: 0.99 });
-  await getButton(viewer, 'Next photo').tap();
+  await getButtonContaining(viewer, 'Next photo').tap();
   await expectVisibleTexts(viewer, ['3 / 3', 'Photo: Setward']);
   const photo = viewer.getByAltText('Photo 3 of 3');
   await expect(photo).toBeInViewport({ ratio: 0.99 });
@@ -88,9 +84,9 @@ test('Location detail has every section, and its actions work', async ({ app, pa
   await expect
     .poll(async () => (await photo.boundingBox()).width)
     .toBeGreaterThan(2 * page.viewportSize().width);
-  await getButton(viewer, 'Close').tap();
+  await getButtonContaining(viewer, 'Close').tap();
 
-  await getButton(page, 'Directions').tap();
+  await getButtonContaining(page, 'Directions').tap();
   await page.getByRole('link', { name: 'Source' }).tap();
   await expect
     .poll(() => app.openedUrls)
@@ -99,11 +95,11 @@ test('Location detail has every section, and its actions work', async ({ app, pa
       'https://en.wikipedia.org/wiki/Tower_Bridge',
     ]);
 
-  await getButton(page, /Borough Market.*km from here/).tap();
+  await getButtonContaining(page, /Borough Market.*km from here/).tap();
   await expect(page.getByRole('heading', { name: 'Borough Market' })).toBeVisible();
-  await getButton(page, /^Back$/).tap();
+  await getButtonContaining(page, /^Back$/).tap();
 
-  await getButton(page, /^Share$/).tap();
+  await getButtonContaining(page, /^Share$/).tap();
   await expect(page.getByText('Copied to the clipboard.')).toBeVisible();
   const message = await page.evaluate(() => navigator.clipboard.readText());
   await page.goto(message.split('\n').at(-1));
@@ -160,9 +156,9 @@ test('a bare import has finished pages while TMDB fails, until it is unpublished
   await page.goto(getShowPath(film));
   await expect(page.getByText(CREDITS_NOTICE)).toBeVisible();
   await expect(page.getByRole('heading')).toHaveText([film.title, 'Filming locations']);
-  await expectIntactImages(page, [getButton(page, name)]);
+  await expectIntactImages(page, [getButtonContaining(page, name)]);
 
-  await getButton(page, name).tap();
+  await getButtonContaining(page, name).tap();
   await expect(page.getByRole('heading').filter({ hasNotText: 'Also filmed nearby' })).toHaveText([
     name,
     'Filmed here',
@@ -170,7 +166,7 @@ test('a bare import has finished pages while TMDB fails, until it is unpublished
     'From travelers',
     'About this page',
   ]);
-  await expectIntactImages(page, [getButton(page, `${film.title} Movie`)]);
+  await expectIntactImages(page, [getButtonContaining(page, `${film.title} Movie`)]);
 
   await setLocationState(connectToStack(), {
     locationId: id,
@@ -178,7 +174,7 @@ test('a bare import has finished pages while TMDB fails, until it is unpublished
     curatorId: 'curator',
   });
   await expect(page.getByRole('heading', { name: 'No longer available' })).toBeVisible();
-  await getButton(page, /^Back$/).tap();
+  await getButtonContaining(page, /^Back$/).tap();
   await expectVisibleTexts(page, ['The guide has no filming locations for this title']);
 });
 
@@ -186,8 +182,8 @@ test('viewed pages have no broken or empty image after an offline restart', asyn
   app,
   page,
 }) => {
-  const showButton = getButton(page, /^Bridget Jones's Diary Movie/);
-  const locationButton = getButton(page, /^Tower Bridge London/);
+  const showButton = getButtonContaining(page, /^Bridget Jones's Diary Movie/);
+  const locationButton = getButtonContaining(page, /^Tower Bridge London/);
   await page.goto(TOWER_BRIDGE_PATH);
   await showButton.tap();
   await expect(locationButton).toBeVisible();
@@ -195,10 +191,10 @@ test('viewed pages have no broken or empty image after an offline restart', asyn
   await app.setOffline(true);
   await page.goto(TOWER_BRIDGE_PATH);
   await expectVisibleTexts(page, ['You’re offline']);
-  await expectIntactImages(page, [getButton(page, 'Open photo 1 of 3'), showButton]);
-  await getButton(page, 'Open photo 1 of 3').tap();
+  await expectIntactImages(page, [getButtonContaining(page, 'Open photo 1 of 3'), showButton]);
+  await getButtonContaining(page, 'Open photo 1 of 3').tap();
   await expectIntactImages(page, [page.getByRole('dialog', { name: 'Photos' })]);
-  await getButton(page, /^Close$/).tap();
+  await getButtonContaining(page, /^Close$/).tap();
   await showButton.tap();
   await expectIntactImages(page, [locationButton]);
 });
@@ -206,11 +202,11 @@ test('viewed pages have no broken or empty image after an offline restart', asyn
 test('a location with 824 shows and a show with 200 locations load by page', async ({ page }) => {
   const { studio, series } = await publishLargePages();
   await page.goto(`/locations/${studio.id}`);
-  await getButton(page, `See all ${STUDIO_SHOW_COUNT}`).tap();
+  await getButtonContaining(page, `See all ${STUDIO_SHOW_COUNT}`).tap();
   await expectPagedRows(page, /^Feature/);
 
-  await getButton(page, /^Back$/).tap();
-  await getButton(page, `${series.title} Series`).tap();
-  await getButton(page, `See all ${SERIES_LOCATION_COUNT}`).tap();
+  await getButtonContaining(page, /^Back$/).tap();
+  await getButtonContaining(page, `${series.title} Series`).tap();
+  await getButtonContaining(page, `See all ${SERIES_LOCATION_COUNT}`).tap();
   await expectPagedRows(page, /^Outpost.*Season \d+ · Episode \d+/);
 });

@@ -1,6 +1,7 @@
-import { connectToStack } from '../dev/stack/connectToStack.js';
 import { expect, test } from './support/fixtures.js';
+import { getButton } from './support/locators.js';
 import { createPhoto, pickPhotos, readUpload, UPLOAD_URL_PATTERN } from './support/photos.js';
+import { readDocument } from './support/stack.js';
 
 const GPS_LATITUDE_HEX = '00000033000000010000001e000000010000001400000001'; // 51° 30′ 20″
 const EXIF_SEGMENT = Buffer.from(
@@ -16,8 +17,6 @@ const EXIF_SEGMENT = Buffer.from(
   'hex',
 );
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
-
 function insertExifSegment({ buffer, ...file }) {
   return {
     ...file,
@@ -32,8 +31,8 @@ async function saveProfile(app, uid) {
   return readProfile(uid);
 }
 
-async function readProfile(uid) {
-  return (await connectToStack().db.doc(`profiles/${uid}`).get()).data();
+function readProfile(uid) {
+  return readDocument(`profiles/${uid}`);
 }
 
 function measureImage(page, bytes) {

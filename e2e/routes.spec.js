@@ -2,13 +2,12 @@ import { readFile } from 'node:fs/promises';
 import { MAX_MEMBER_ROUTES } from '@setward/domain/plans';
 import clamp from 'lodash/clamp.js';
 import times from 'lodash/times.js';
+import { getLocationIdByName, LONDON_STOP_NAMES } from './support/catalog.js';
 import { expect, test } from './support/fixtures.js';
+import { getButton } from './support/locators.js';
 import {
   createRoute,
   expectStops,
-  getButton,
-  getStopId,
-  LONDON_STOP_NAMES,
   openItinerary,
   readUserRecords,
   saveFavorites,
@@ -117,7 +116,7 @@ test('acceptance checks 3 and 4: Save needs two stops, and Google Maps gets thre
 
   await app.waitForEmptyQueue();
   expect(await readUserRecords('routes', uid)).toMatchObject([
-    { name: 'Wizards & <spies>', stop_ids: stopNames.map(getStopId) },
+    { name: 'Wizards & <spies>', stop_ids: stopNames.map(getLocationIdByName) },
   ]);
 });
 
@@ -144,7 +143,7 @@ test('reorders stops by mouse, by touch and by shortest order', async ({ app, pa
 });
 
 test('keeps a route that was saved offline and is rejected at the limit', async ({ app, page }) => {
-  const { uid } = await app.openAsMember(`/locations/${getStopId(TOWER_BRIDGE)}`);
+  const { uid } = await app.openAsMember(`/locations/${getLocationIdByName(TOWER_BRIDGE)}`);
   await saveFavorites(uid, [ST_PAULS]);
   await selectMenuItem(page, 'Add to route', 'New route');
   await getButton(page, 'View').tap();

@@ -1,21 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import { getLocationId, getShowId } from '@setward/domain/catalogIds';
+import { getShowId } from '@setward/domain/catalogIds';
 import { getRelationId } from '@setward/domain/records';
 import sortBy from 'lodash/sortBy.js';
 import { saveItems } from '../dev/seed/saveItems.js';
 import { connectToStack } from '../dev/stack/connectToStack.js';
 import { setLocationState } from '../functions/src/catalog/setLocationState.js';
 import { publishLocations } from '../functions/src/testing/publishLocations.js';
-import { updateDevice } from './support/alerts.js';
+import { getLocationIdByName, TOWER_BRIDGE_ID } from './support/catalog.js';
+import { updateDevice } from './support/device.js';
 import { expect, test } from './support/fixtures.js';
+import { getButtonContaining } from './support/locators.js';
+import { readDocument } from './support/stack.js';
 
-const LOCATION_IDS = {
-  'Tower Bridge': getLocationId('Q83125'),
-  'Sacré-Cœur': getLocationId('Q28785'),
-  Colosseum: getLocationId('Q10285'),
-  'Big Ben': getLocationId('Q41225'),
-};
-const RECENT_ORDER = Object.keys(LOCATION_IDS);
+const RECENT_ORDER = ['Tower Bridge', 'Sacré-Cœur', 'Colosseum', 'Big Ben'];
 const SKYFALL_ID = getShowId({ title: 'Skyfall', year: 2012, media_type: 'movie' });
 const LIGHTHOUSE = {
   name: 'Quillon Lighthouse',
@@ -27,18 +24,12 @@ const LIGHTHOUSE = {
   photos: ['dusk', 'night', 'amber'].map((palette) => `memory://artwork/coast/${palette}.svg`),
 };
 
-const getButton = (page, name) => page.getByRole('button', { name });
-
-async function readDocument(path) {
-  return (await connectToStack().db.doc(path).get()).data();
-}
-
 // FlashList recycles its rows, so their order on the screen differs from the DOM order.
 function expectRowOrder(page, expectedNames) {
   const namePattern = new RegExp(`^(${RECENT_ORDER.join('|')})`);
   return expect
     .poll(async () => {
-      const rows = await getButton(page, namePattern).evaluateAll((elements) =>
+      const rows = await getButtonContaining(page, namePattern).evaluateAll((elements) =>
         elements.map((row) => ({ text: row.textContent, top: row.getBoundingClientRect().top })),
       );
       return sortBy(rows, 'top').map(({ text }) => text.match(namePattern)[0]);
@@ -51,12 +42,12 @@ test('acceptance check 10: a show added from Show detail is in Me > Watchlist af
   page,
 }) => {
   const { uid } = await app.openAsMember(`/shows/${SKYFALL_ID}`);
-  await getButton(page, 'Add to watchlist').tap();
-  await expect(getButton(page, 'Remove from watchlist')).toBeVisible();
+  await getButtonContaining(page, 'Add to watchlist').tap();
+  await expect(getButtonContaining(page, 'Remove from watchlist')).toBeVisible();
 
   await page.goto('/me');
-  await getButton(page, 'Watchlist: See all 1').tap();
-  const skyfallCard = getButton(page, 'Skyfall Movie · 2012');
+  await getButtonContaining(page, 'Watchlist: See all 1').tap();
+  const skyfallCard = getButtonContaining(page, 'Skyfall Movie · 2012');
   await expect(skyfallCard).toBeVisible();
   await app.waitForEmptyQueue();
   expect(await readDocument(`watchlist/${getRelationId(uid, SKYFALL_ID)}`)).toMatchObject({
@@ -64,17 +55,17 @@ test('acceptance check 10: a show added from Show detail is in Me > Watchlist af
     show_id: SKYFALL_ID,
   });
 
-  await getButton(page, 'Add a film or series').tap();
+  await getButtonContaining(page, 'Add a film or series').tap();
   await page.getByRole('searchbox').fill('game of thr');
-  await getButton(page.getByRole('dialog'), 'Game of Thrones').tap();
+  await getButtonContaining(page.getByRole('dialog'), 'Game of Thrones').tap();
   await page.getByRole('tab', { name: 'Series' }).tap();
-  await expect(getButton(page, 'Game of Thrones Series · 2011')).toBeVisible();
+  await expect(getButtonContaining(page, 'Game of Thrones Series · 2011')).toBeVisible();
   await expect(skyfallCard).toBeHidden();
 
   await page.getByRole('tab', { name: 'Movies' }).tap();
-  await getButton(page, 'Remove Skyfall from watchlist').tap();
-  await getButton(page, 'Undo').tap();
-  await getButton(page, /Skyfall: show \d+ locations on the map/).tap();
+  await getButtonContaining(page, 'Remove Skyfall from watchlist').tap();
+  await getButtonContaining(page, 'Undo').tap();
+  await getButtonContaining(page, /Skyfall: show \d+ locations on the map/).tap();
   await expect(page.getByRole('tab', { name: 'Map', selected: true })).toBeVisible();
 });
 
@@ -82,18 +73,18 @@ test('a favorite added offline survives a restart and reaches Firestore on recon
   app,
   page,
 }) => {
-  const locationId = LOCATION_IDS['Tower Bridge'];
+  const locationId = TOWER_BRIDGE_ID;
   const { uid } = await app.openAsMember(`/locations/${locationId}`);
   const favoritePath = `favorites/${getRelationId(uid, locationId)}`;
   const { story } = await readDocument(`locations/${locationId}`);
   await expect(page.getByText(story)).toBeVisible();
   await app.setOffline(true);
-  await getButton(page, 'Add to favorites').first().tap();
-  await expect(getButton(page, 'Remove from favorites')).toBeVisible();
+  await getButtonContaining(page, 'Add to favorites').first().tap();
+  await expect(getButtonContaining(page, 'Remove from favorites')).toBeVisible();
 
   await page.goto('/me');
   await expect(page.getByRole('status')).toContainText('1 change waiting to sync');
-  await getButton(page, 'Tower Bridge').tap();
+  await getButtonContaining(page, 'Tower Bridge').tap();
   await expect(page.getByText(story)).toBeVisible();
   expect(await readDocument(favoritePath)).toBeUndefined();
 
@@ -104,14 +95,14 @@ test('a favorite added offline survives a restart and reaches Firestore on recon
 
 test('searches, sorts and groups favorites, and Undo restores the order', async ({ app, page }) => {
   const { uid } = await app.openAsMember('/me/favorites');
-  await saveItems(connectToStack(), uid, { locationIds: Object.values(LOCATION_IDS) });
+  await saveItems(connectToStack(), uid, { locationIds: RECENT_ORDER.map(getLocationIdByName) });
   await expectRowOrder(page, RECENT_ORDER);
 
   await page.getByRole('searchbox').fill('  SACRE coeur');
   await expectRowOrder(page, ['Sacré-Cœur']);
-  await getButton(page, 'Remove from favorites').tap();
-  await getButton(page, 'Undo').tap();
-  await getButton(page, 'Clear search').tap();
+  await getButtonContaining(page, 'Remove from favorites').tap();
+  await getButtonContaining(page, 'Undo').tap();
+  await getButtonContaining(page, 'Clear search').tap();
   await expectRowOrder(page, RECENT_ORDER);
 
   await updateDevice(page, { position: { lat: 41.9, lng: 12.5 } });
@@ -136,26 +127,28 @@ test("opens a favorite's whole page and photos offline, and labels it once it is
   ]);
   // The page is not opened while online, so only the download of saved pages can store it.
   await app.openAsMember(`/shows/${getShowId(show)}`);
-  await getButton(page, 'Add to favorites').tap();
+  await getButtonContaining(page, 'Add to favorites').tap();
   await page.goto('/me/favorites');
   await expect(page.getByText('Available offline', { exact: true })).toBeVisible();
 
   // app.setOffline would disable the HTTP cache, which stands in for expo-image's disk cache.
   await page.reload();
-  await expect(getButton(page, location.name)).toBeVisible();
+  await expect(getButtonContaining(page, location.name)).toBeVisible();
   await page.context().setOffline(true);
-  await getButton(page, location.name).tap();
+  await getButtonContaining(page, location.name).tap();
   const { story, fun_facts: funFacts, tourist_info: touristInfo } = LIGHTHOUSE;
   for (const text of [story, sceneNote, ...funFacts, ...Object.values(touristInfo)]) {
     await expect(page.getByText(text, { exact: true })).toBeVisible();
   }
   for (const position of [1, 2, 3]) {
-    const photo = getButton(page, `photo ${position} of 3`).locator('img[src*="/media/artwork/"]');
+    const photo = getButtonContaining(page, `photo ${position} of 3`).locator(
+      'img[src*="/media/artwork/"]',
+    );
     await photo.scrollIntoViewIfNeeded();
     await expect(photo).not.toHaveJSProperty('naturalWidth', 0);
   }
 
-  await getButton(page, 'Back').tap();
+  await getButtonContaining(page, 'Back').tap();
   await page.context().setOffline(false);
   await setLocationState(stack, {
     locationId: location.id,
@@ -164,6 +157,6 @@ test("opens a favorite's whole page and photos offline, and labels it once it is
   });
   await expect(page.getByText('No longer available')).toBeVisible();
   await expect(page.getByText(location.name)).toBeVisible();
-  await getButton(page, 'Remove from favorites').tap();
+  await getButtonContaining(page, 'Remove from favorites').tap();
   await expect(page.getByRole('heading', { name: 'No favorites yet' })).toBeVisible();
 });

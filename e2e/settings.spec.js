@@ -1,12 +1,14 @@
 import { json } from 'node:stream/consumers';
 import { saveItems } from '../dev/seed/saveItems.js';
-import { SAMPLE_SAVED_ITEMS } from '../dev/seed/seedSavedItems.js';
 import { connectToStack } from '../dev/stack/connectToStack.js';
 import { findDocumentPaths } from '../functions/src/testing/findDocumentPaths.js';
+import { TOWER_BRIDGE_ID } from './support/catalog.js';
 import { expect, test } from './support/fixtures.js';
+import { getVisibleText } from './support/locators.js';
+import { TOWER_BRIDGE_PATH } from './support/pages.js';
 import { pickPhotos, readUpload } from './support/photos.js';
+import { readField } from './support/stack.js';
 
-const [LOCATION_ID] = SAMPLE_SAVED_ITEMS.locationIds;
 const CATALOG_COLLECTIONS = ['areas', 'location_shows', 'locations', 'map_tiles', 'shows'];
 
 test('acceptance check 11: selecting Japanese translates every screen without a restart', async ({
@@ -14,7 +16,7 @@ test('acceptance check 11: selecting Japanese translates every screen without a 
   page,
 }) => {
   const { uid } = await app.openAsMember('/me');
-  await saveItems(connectToStack(), uid, { locationIds: [LOCATION_ID] });
+  await saveItems(connectToStack(), uid, { locationIds: [TOWER_BRIDGE_ID] });
   await page.getByRole('button', { name: 'Settings' }).tap();
   await page.getByRole('radio', { name: '日本語' }).tap();
 
@@ -25,14 +27,14 @@ test('acceptance check 11: selecting Japanese translates every screen without a 
   await expect(page.getByRole('tab')).toHaveText(Array(4).fill(/^[^a-z]+$/i));
   await expect(page.getByRole('heading', { name: 'お気に入り' })).toBeVisible();
   await page.getByRole('button', { name: 'Tower Bridge' }).tap();
-  await expect(page.getByText('イギリス').filter({ visible: true }).first()).toBeVisible();
+  await expect(getVisibleText(page, 'イギリス')).toBeVisible();
 
   await app.waitForEmptyQueue();
-  expect((await connectToStack().db.doc(`users/${uid}`).get()).get('locale')).toBe('ja');
+  expect(await readField(`users/${uid}`, 'locale')).toBe('ja');
 });
 
 test('asks before signing out with a pending change', async ({ app, page }) => {
-  await app.openAsMember(`/locations/${LOCATION_ID}`);
+  await app.openAsMember(TOWER_BRIDGE_PATH);
   const favoriteButton = page.getByRole('button', { name: 'Add to favorites' }).first();
   await favoriteButton.waitFor();
   await app.setOffline(true);
@@ -56,7 +58,7 @@ test('exports an account, then deletes it from the server and from two devices',
   const { auth, db } = connectToStack();
   const [{ uid, email }] = await Promise.all([app.openAsMember('/me'), otherApp.page.goto('/me')]);
   await otherApp.page.evaluate((address) => window.setwardDev.signIn(address), email);
-  await saveItems(connectToStack(), uid, { locationIds: [LOCATION_ID] });
+  await saveItems(connectToStack(), uid, { locationIds: [TOWER_BRIDGE_ID] });
   await page.getByRole('button', { name: 'Edit profile' }).tap();
   await pickPhotos(page.getByRole('button', { name: 'Add photo' }));
   await page.getByRole('button', { name: 'Remove photo' }).waitFor();
@@ -72,7 +74,7 @@ test('exports an account, then deletes it from the server and from two devices',
   expect(exported).toMatchObject({
     account: { id: uid, email },
     profile: { display_name: 'Robin' },
-    favorites: [{ location_id: LOCATION_ID }],
+    favorites: [{ location_id: TOWER_BRIDGE_ID }],
   });
   expect(await readUpload(exported.profile.avatar_url)).not.toBeNull();
 

@@ -1,6 +1,6 @@
-import { ROOT_DIRECTORY } from '../../dev/stack/environment.js';
+import { getVisibleText } from '../support/locators.js';
 import { createEmailAddress, readSignInMail } from '../support/mail.js';
-import { test as base, expect } from './fixtures.js';
+import { test as base, expect, getScreenshotPath } from './fixtures.js';
 
 const test = base.extend({
   tapButton: ({ page, t }, provide) =>
@@ -14,16 +14,12 @@ const test = base.extend({
   /** Captures the screen once the text of `key` is in view. */
   captureState: ({ page, t, captureScreen }, provide) =>
     provide(async (name, key, values) => {
-      await page
-        .getByText(t(key, values))
-        .filter({ visible: true })
-        .first()
-        .scrollIntoViewIfNeeded();
+      await getVisibleText(page, t(key, values)).scrollIntoViewIfNeeded();
       await captureScreen(name);
     }),
 });
 
-test('sign-in', async ({ app, page, t, tapButton, captureState }, { project }) => {
+test('sign-in', async ({ app, page, t, tapButton, captureState }) => {
   const email = createEmailAddress();
   async function submitEmail(address) {
     await page.getByLabel(t('auth.email.label')).fill(address);
@@ -55,8 +51,7 @@ test('sign-in', async ({ app, page, t, tapButton, captureState }, { project }) =
   await expect(page.getByRole('tab', { name: t('profile.tab') })).toBeVisible();
 
   await page.goto(htmlUrl);
-  const path = `${ROOT_DIRECTORY}screenshots/sign-in-mail.${project.name}.png`;
-  await page.screenshot({ path, fullPage: true });
+  await page.screenshot({ path: getScreenshotPath('sign-in-mail'), fullPage: true });
 
   await page.goto('/sign-in?email=noor@setward.test&code=ABCD2345');
   await captureState('sign-in-link', 'auth.link.title');

@@ -1,5 +1,6 @@
 import { offsetPoint } from '@setward/domain/testing/offsetPoint';
-import { readAlnwickCastle, updateDevice } from '../support/alerts.js';
+import { readLocation } from '../support/catalog.js';
+import { updateDevice, waitForBackgroundTask } from '../support/device.js';
 import { expect, test } from './fixtures.js';
 
 const REFUSALS = {
@@ -32,8 +33,8 @@ test('nearby alerts', async ({ app, page, t, captureScreen }) => {
 
   await updateDevice(page, { permissions: { notifications: 'granted' } });
   await continueButton.tap();
-  await page.waitForFunction(() => window.setwardDev.fakeDevice.getState().isTaskRunning);
-  await updateDevice(page, { position: offsetPoint(await readAlnwickCastle(), 600) });
+  await waitForBackgroundTask(page);
+  await updateDevice(page, { position: offsetPoint(await readLocation('Alnwick Castle'), 600) });
   await expect(closeButton).toBeVisible();
   await captureScreen('alerts-banner');
   await updateDevice(page, { position: { lat: 51.5095, lng: -0.087 } });

@@ -1,17 +1,16 @@
-import { getLocationId } from '@setward/domain/catalogIds';
 import { connectToStack } from '../../dev/stack/connectToStack.js';
-import { createPost, findButton, findPost } from '../support/community.js';
+import { TOWER_BRIDGE_ID } from '../support/catalog.js';
+import { createPost, findPost } from '../support/community.js';
 import { createTestAccount } from '../support/createAppDriver.js';
-import { createPhoto, pickPhotos } from '../support/photos.js';
+import { getFirstButton } from '../support/locators.js';
+import { createPhoto, pickPhotos, UPLOAD_URL_PATTERN } from '../support/photos.js';
 import { expect, test } from './fixtures.js';
-
-const TOWER_BRIDGE_ID = getLocationId('Q83125');
 
 test('feeds and profiles', async ({ app, page, t, captureScreen }) => {
   const { uid } = await app.openAsMember('/community?feed=following');
   await expect(page.getByText('Mika Tanaka')).toBeVisible();
   await captureScreen('community-suggestions');
-  await findButton(page, t('community.follow.follow')).tap();
+  await getFirstButton(page, t('community.follow.follow')).tap();
   await expect(findPost(page, 'broomstick lawn')).toContainText('Mika');
   await captureScreen('community-following');
 
@@ -20,7 +19,7 @@ test('feeds and profiles', async ({ app, page, t, captureScreen }) => {
   await captureScreen('community-report');
 
   await page.goto('/community/people');
-  await expect(findButton(page, t('community.follow.unfollow'))).toBeVisible();
+  await expect(getFirstButton(page, t('community.follow.unfollow'))).toBeVisible();
   await captureScreen('community-people');
 
   await page.goto('/community/rules');
@@ -41,23 +40,23 @@ test('feeds and profiles', async ({ app, page, t, captureScreen }) => {
   await page.goto(`/profiles/${blocker.uid}`);
   await expect(page.getByText(t('community.follow.unavailable'))).toBeVisible();
   await captureScreen('community-profile-unavailable');
-  await findButton(page, `0 ${t('community.stat.followers', { count: 0 })}`).tap();
+  await getFirstButton(page, `0 ${t('community.stat.followers', { count: 0 })}`).tap();
   await expect(page.getByText(t('community.follow.empty.followers'))).toBeVisible();
   await captureScreen('community-followers-empty');
 
   await page.goto('/profiles/sample-oliver');
   await expect(findPost(page, 'A Bond finale')).toContainText('Oliver');
   await captureScreen('community-profile');
-  await findButton(page, t('common.moreActions')).tap();
+  await getFirstButton(page, t('common.moreActions')).tap();
   await page.getByText(t('community.block.menu', { name: 'Oliver Hale' })).tap();
   await captureScreen('community-block');
-  await findButton(page, t('community.block.confirm')).tap();
+  await getFirstButton(page, t('community.block.confirm')).tap();
   await captureScreen('community-profile-blocked');
 
   await page.goto('/settings/blocked');
   await expect(page.getByText('Oliver Hale')).toBeVisible();
   await captureScreen('community-blocked-users');
-  await findButton(page, t('community.block.unblock')).tap();
+  await getFirstButton(page, t('community.block.unblock')).tap();
   await captureScreen('community-blocked-users-empty');
 
   await page.goto('/profiles/sample-lucia/followers');
@@ -86,7 +85,7 @@ test('feeds and profiles', async ({ app, page, t, captureScreen }) => {
   await captureScreen('community');
 
   const postId = await createPost(blocker.uid, { text: 'Just reached the castle.' });
-  await expect(findButton(page, t('community.feed.newPosts'))).toBeVisible();
+  await expect(getFirstButton(page, t('community.feed.newPosts'))).toBeVisible();
   await captureScreen('community-new-posts');
   await connectToStack().db.doc(`posts/${postId}`).delete();
 });
@@ -95,28 +94,30 @@ test('compose and own posts', async ({ app, page, t, captureScreen }) => {
   const { uid } = await app.openAsMember('/me/posts');
   await expect(page.getByText(t('community.mine.empty'))).toBeVisible();
   await captureScreen('community-my-posts-empty');
-  await findButton(page, t('community.compose.open')).tap();
+  await getFirstButton(page, t('community.compose.open')).tap();
   await captureScreen('community-compose-empty');
   const files = [await createPhoto(page), await createPhoto(page, { hue: 190 })];
-  await pickPhotos(findButton(page, t('community.compose.addPhotos')), files);
-  await expect(findButton(page, t('community.compose.removePhoto', { position: 2 }))).toBeVisible();
+  await pickPhotos(getFirstButton(page, t('community.compose.addPhotos')), files);
+  await expect(
+    getFirstButton(page, t('community.compose.removePhoto', { position: 2 })),
+  ).toBeVisible();
   await page.getByRole('radio', { name: t('community.kind.recommendation') }).tap();
-  await findButton(page, t('community.compose.publish')).tap();
+  await getFirstButton(page, t('community.compose.publish')).tap();
   await expect(page.getByText(t('community.compose.ratingRequired'))).toBeVisible();
   await captureScreen('community-compose-invalid');
 
-  await findButton(page, t('community.compose.choose.location')).tap();
+  await getFirstButton(page, t('community.compose.choose.location')).tap();
   await page.getByRole('dialog').getByRole('searchbox').fill('alnwick');
   await page.getByRole('dialog').getByText('Alnwick Castle').tap();
   await page.getByRole('radio', { name: t('community.rating.stars', { count: 4 }) }).tap();
   await page.getByRole('textbox').fill('Go early and start with the outer bailey.');
   await captureScreen('community-compose');
 
-  const uploadRoute = new Promise((resolve) => page.route(/X-Amz-Signature/, resolve));
-  await findButton(page, t('community.compose.publish')).tap();
+  const uploadRoute = new Promise((resolve) => page.route(UPLOAD_URL_PATTERN, resolve));
+  await getFirstButton(page, t('community.compose.publish')).tap();
   await expect(page.getByRole('dialog')).toBeVisible();
   await captureScreen('community-rules');
-  await findButton(page, t('community.rules.accept')).tap();
+  await getFirstButton(page, t('community.rules.accept')).tap();
   const route = await uploadRoute;
   await captureScreen('community-compose-uploading');
   await route.abort();
@@ -128,7 +129,7 @@ test('compose and own posts', async ({ app, page, t, captureScreen }) => {
   await expect(page.getByText(t('community.compose.offline'))).toBeVisible();
   await captureScreen('community-compose-offline');
   await app.setOffline(false);
-  await findButton(page, t('common.back')).tap();
+  await getFirstButton(page, t('common.back')).tap();
   await expect(page.getByText(t('community.post.hidden'))).toBeVisible();
   await captureScreen('community-my-posts');
   await page.goto('/community');

@@ -3,6 +3,7 @@ import { readTranslations } from '../../dev/i18n/readTranslations.js';
 import { ROOT_DIRECTORY } from '../../dev/stack/environment.js';
 import { createTranslator } from '../../functions/src/core/createTranslator.js';
 import { test as base, expect } from '../support/fixtures.js';
+import { getButton } from '../support/locators.js';
 
 const messages = readTranslations();
 const translate = createTranslator(messages);
@@ -22,9 +23,15 @@ function waitForImages() {
   );
 }
 
+export function getScreenshotPath(name) {
+  return `${ROOT_DIRECTORY}screenshots/${name}.${base.info().project.name}.png`;
+}
+
 export const test = base.extend({
   /** The app's text in the language of the current project. */
   t: ({ locale }, provide) => provide((key, values) => translate(locale, key, values)),
+
+  getButtonByKey: ({ page, t }, provide) => provide((key) => getButton(page, t(key))),
 
   /** Saves screenshots/<name>.<language>.png, and checks the screen's text and accessibility. */
   async captureScreen({ app, page }, provide, { project }) {
@@ -40,7 +47,7 @@ export const test = base.extend({
     await provide(async (name) => {
       await expect(page.locator(LOADING_TILE_SELECTOR)).toHaveCount(0, { timeout: 120_000 });
       await page.evaluate(waitForImages);
-      await app.saveScreenshot(`${ROOT_DIRECTORY}screenshots/${name}.${project.name}.png`);
+      await app.saveScreenshot(getScreenshotPath(name));
       expect.soft(await page.getByTestId('app').innerText(), name).not.toMatch(RAW_TEXT_PATTERN);
       // Roles, labels and colors are the same in every language.
       if (project.name === 'en') {

@@ -5,27 +5,26 @@ import { connectToStack } from '../../dev/stack/connectToStack.js';
 import { exhaustJourneyQuota, openItinerary, queueAiReply, selectArea } from '../support/plans.js';
 import { expect, test } from './fixtures.js';
 
-test('journeys', async ({ app, page, t, captureScreen }) => {
-  const getButton = (key) => page.getByRole('button', { name: t(key), exact: true });
+test('journeys', async ({ app, page, t, captureScreen, getButtonByKey }) => {
   async function captureSheet(name, buttonKey, closeKey = 'common.close') {
-    await getButton(buttonKey).tap();
+    await getButtonByKey(buttonKey).tap();
     await expect(page.getByRole('dialog')).toHaveCSS('opacity', '1');
     await captureScreen(name);
-    await getButton(closeKey).tap();
+    await getButtonByKey(closeKey).tap();
   }
 
   const { uid } = await app.openAsMember('/plan?list=journeys');
   await expect(page.getByText(t('journeys.emptyTitle'))).toBeVisible();
   await captureScreen('journeys-empty');
-  await getButton('journeys.new').tap();
-  await expect(getButton('journeys.generate')).toBeDisabled();
+  await getButtonByKey('journeys.new').tap();
+  await expect(getButtonByKey('journeys.generate')).toBeDisabled();
   await captureScreen('journey-generator-empty');
   await saveItems(connectToStack(), uid, { showIds: SAMPLE_SAVED_ITEMS.showIds });
   await seedPlans(connectToStack(), uid);
   await page.getByText(t('journeys.chooseArea')).tap();
   await expect(page.getByRole('dialog').getByText('London')).toBeVisible();
   await captureScreen('journey-area');
-  await getButton('common.close').tap();
+  await getButtonByKey('common.close').tap();
 
   await selectArea(page, 'Rome', t('journeys.chooseArea'));
   await page.getByRole('radio', { name: t('journeys.dayCount', { count: 7 }) }).tap();
@@ -46,13 +45,13 @@ test('journeys', async ({ app, page, t, captureScreen }) => {
     },
     { times: 1 },
   );
-  await getButton('journeys.generate').tap();
-  await expect(getButton('journeys.save')).toBeVisible();
+  await getButtonByKey('journeys.generate').tap();
+  await expect(getButtonByKey('journeys.save')).toBeVisible();
   await captureScreen('journey-unsaved');
   await captureSheet('journey-day-picker', 'journeys.makeRoute');
   await captureSheet('journey-menu', 'common.moreActions');
   await captureSheet('journey-regenerate', 'journeys.regenerate');
-  await getButton('common.back').tap();
+  await getButtonByKey('common.back').tap();
   await expect(page.getByText(t('routes.readyOffline'))).toBeVisible();
   await captureScreen('journeys');
 
@@ -66,7 +65,7 @@ test('journeys', async ({ app, page, t, captureScreen }) => {
   await page.goto('/journeys/expired');
   await expect(page.getByText(t('journeys.notFound'))).toBeVisible();
   await captureScreen('journey-not-found');
-  await getButton('journeys.new').tap();
+  await getButtonByKey('journeys.new').tap();
   await app.setOffline(true);
   await expect(page.getByText(t('journeys.offline'))).toBeVisible();
   await captureScreen('journey-generator-offline');

@@ -1,11 +1,13 @@
-import { getLocationId } from '@setward/domain/catalogIds';
 import { saveItems } from '../../dev/seed/saveItems.js';
 import { connectToStack } from '../../dev/stack/connectToStack.js';
+import { getLocationIdByName } from '../support/catalog.js';
 import { createMapDriver } from '../support/createMapDriver.js';
+import { updateDevice } from '../support/device.js';
 import { test as base, expect } from './fixtures.js';
 
-// Tower Bridge, St Paul's Cathedral, Big Ben and King's Cross Station.
-const FAVORITE_IDS = ['Q83125', 'Q173882', 'Q41225', 'Q219867'].map(getLocationId);
+const FAVORITE_IDS = ['Tower Bridge', "St Paul's Cathedral", 'Big Ben', "King's Cross Station"].map(
+  getLocationIdByName,
+);
 const BACKEND_ERROR = { code: 'unavailable', message: 'Simulated failure' };
 const MIDLANDS_POSITION = { lat: 52.41, lng: -1.51 };
 
@@ -39,7 +41,7 @@ test('browsing', async ({ page, t, map, captureScreen, locateUser }) => {
   await map.waitForMove(() => map.openSearchResult('london', 'London'));
   await captureScreen('map-series');
 
-  await map.setPosition(MIDLANDS_POSITION);
+  await updateDevice(page, { position: MIDLANDS_POSITION });
   await locateUser();
   await expect(page.getByText(t('map.empty'))).toBeVisible();
   await captureScreen('map-empty');

@@ -1,7 +1,8 @@
 import { saveItems } from '../../dev/seed/saveItems.js';
 import { SAMPLE_SAVED_ITEMS } from '../../dev/seed/seedSavedItems.js';
 import { connectToStack } from '../../dev/stack/connectToStack.js';
-import { updateDevice } from '../support/alerts.js';
+import { updateDevice } from '../support/device.js';
+import { getButtonContaining } from '../support/locators.js';
 import { pickPhotos, UPLOAD_URL_PATTERN } from '../support/photos.js';
 import { expect, test } from './fixtures.js';
 
@@ -12,8 +13,6 @@ const PROFILE = {
   following_count: 31,
 };
 
-const getButton = (page, name) => page.getByRole('button', { name });
-
 test('me as a guest and as a new member', async ({ app, page, t, captureScreen }) => {
   await page.goto('/me');
   await expect(page.getByText(t('profile.guest.headline'))).toBeVisible();
@@ -23,13 +22,13 @@ test('me as a guest and as a new member', async ({ app, page, t, captureScreen }
     kind: 'curator',
     displayName: 'Maximiliane Featherstonehaugh-Villeneuve',
   });
-  await expect(getButton(page, t('favorites.emptyTitle'))).toBeVisible();
+  await expect(getButtonContaining(page, t('favorites.emptyTitle'))).toBeVisible();
   await captureScreen('me-empty');
   for (const listName of ['favorites', 'watchlist']) {
-    await getButton(page, t(`${listName}.emptyTitle`)).tap();
+    await getButtonContaining(page, t(`${listName}.emptyTitle`)).tap();
     await expect(page.getByRole('heading', { name: t(`${listName}.emptyTitle`) })).toBeVisible();
     await captureScreen(`${listName}-empty`);
-    await getButton(page, t('common.back')).tap();
+    await getButtonContaining(page, t('common.back')).tap();
   }
 });
 
@@ -39,17 +38,17 @@ test('me with favorites and a watchlist', async ({ app, page, t, captureScreen }
     ...SAMPLE_SAVED_ITEMS,
     locationIds: SAMPLE_SAVED_ITEMS.locationIds.toSpliced(4, 0, 'unpublished-location'),
   });
-  await expect(getButton(page, 'Roman Holiday')).toBeAttached();
+  await expect(getButtonContaining(page, 'Roman Holiday')).toBeAttached();
   await captureScreen('me');
 
-  await getButton(page, `${t('watchlist.title')}:`).tap();
+  await getButtonContaining(page, `${t('watchlist.title')}:`).tap();
   await expect(page.getByRole('tab', { name: t('catalog.mediaTypeFilter.all') })).toBeVisible();
   await captureScreen('watchlist');
   await page.getByRole('tab', { name: t('catalog.mediaTypeFilter.other') }).tap();
   await captureScreen('watchlist-none-of-type');
-  await getButton(page, t('common.back')).tap();
+  await getButtonContaining(page, t('common.back')).tap();
 
-  await getButton(page, `${t('favorites.title')}:`).tap();
+  await getButtonContaining(page, `${t('favorites.title')}:`).tap();
   await expect(page.getByText(t('favorites.allDownloaded'), { exact: true })).toBeVisible();
   await captureScreen('favorites');
   await page.getByRole('searchbox').fill('zzz');
@@ -63,20 +62,20 @@ test('me with favorites and a watchlist', async ({ app, page, t, captureScreen }
   await captureScreen('favorites-no-position');
   await app.setOffline(true);
   await page.getByRole('tab', { name: t('favorites.sort.name') }).tap();
-  await getButton(page, t('favorites.remove')).first().tap();
+  await getButtonContaining(page, t('favorites.remove')).first().tap();
   await captureScreen('favorites-offline');
-  await getButton(page, t('common.back')).tap();
+  await getButtonContaining(page, t('common.back')).tap();
   await captureScreen('me-offline');
 });
 
 test('profile editor', async ({ app, page, t, captureScreen }) => {
   await app.openAsMember('/me/edit', { displayName: 'Alex', profile: PROFILE });
-  await pickPhotos(getButton(page, t('profile.addPhoto')));
-  await expect(getButton(page, t('profile.removePhoto'))).toBeVisible();
+  await pickPhotos(getButtonContaining(page, t('profile.addPhoto')));
+  await expect(getButtonContaining(page, t('profile.removePhoto'))).toBeVisible();
   await captureScreen('edit-profile');
 
   const uploadRoute = new Promise((resolve) => page.route(UPLOAD_URL_PATTERN, resolve));
-  await getButton(page, t('common.save')).tap();
+  await getButtonContaining(page, t('common.save')).tap();
   await uploadRoute;
   await captureScreen('edit-profile-uploading');
   await (await uploadRoute).abort();
@@ -84,8 +83,8 @@ test('profile editor', async ({ app, page, t, captureScreen }) => {
   await captureScreen('edit-profile-upload-failed');
 
   await app.setOffline(true);
-  await getButton(page, t('profile.removePhoto')).tap();
+  await getButtonContaining(page, t('profile.removePhoto')).tap();
   await page.getByRole('textbox', { name: t('profile.name') }).fill('A');
-  await getButton(page, t('common.save')).tap();
+  await getButtonContaining(page, t('common.save')).tap();
   await captureScreen('edit-profile-offline');
 });

@@ -1,14 +1,12 @@
 import { connectToStack } from '../../dev/stack/connectToStack.js';
-import { ROOT_DIRECTORY } from '../../dev/stack/environment.js';
 import {
   getShowPath,
-  getVisibleText,
   publishLargePages,
   publishRemoteLocation,
   putTmdbShow,
   TOWER_BRIDGE_PATH,
 } from '../support/pages.js';
-import { expect, test } from './fixtures.js';
+import { expect, getScreenshotPath, test } from './fixtures.js';
 
 const SERIES_PATH = getShowPath({ title: 'Game of Thrones', year: 2011, media_type: 'tv' });
 const HEADER_HEIGHT = 70;
@@ -22,8 +20,7 @@ function scrollToSection(page, name) {
 
 /** Captures content that is outside the app's frame: a modal, or a page of the server. */
 function captureWindow(page, name) {
-  const path = `${ROOT_DIRECTORY}screenshots/${name}.${test.info().project.name}.png`;
-  return page.screenshot({ path, animations: 'disabled' });
+  return page.screenshot({ path: getScreenshotPath(name), animations: 'disabled' });
 }
 
 test('location detail', async ({ app, page, t, captureScreen }) => {
@@ -84,7 +81,9 @@ test('imported records', async ({ page, t, captureScreen }) => {
   await captureScreen('location-studio');
   await page.getByRole('button', { name: `${t('locations.filmedHere')}:` }).tap();
   await expect(
-    getVisibleText(page, t('locations.showCount', { count: studio.show_count })),
+    page
+      .getByText(t('locations.showCount', { count: studio.show_count }))
+      .filter({ visible: true }),
   ).toBeVisible();
   await captureScreen('location-shows');
   await page.getByRole('button', { name: series.title }).tap();

@@ -1,39 +1,32 @@
-import {
-  createRoute,
-  getStopId,
-  LONDON_STOP_NAMES,
-  openItinerary,
-  saveFavorites,
-} from '../support/plans.js';
+import { getLocationIdByName, LONDON_STOP_NAMES } from '../support/catalog.js';
+import { createRoute, openItinerary, saveFavorites } from '../support/plans.js';
 import { expect, test } from './fixtures.js';
 
-test('routes', async ({ app, page, t, captureScreen }) => {
-  const getButton = (key, values) =>
-    page.getByRole('button', { name: t(key, values), exact: true });
+test('routes', async ({ app, page, t, captureScreen, getButtonByKey }) => {
   async function captureSheet(name, button) {
     await button.tap();
     await expect(page.getByRole('dialog')).toHaveCSS('opacity', '1');
     await captureScreen(name);
-    await getButton('common.close').tap();
+    await getButtonByKey('common.close').tap();
   }
 
   const { uid } = await app.openAsMember('/plan');
   await expect(page.getByText(t('routes.emptyTitle'))).toBeVisible();
   await captureScreen('routes-empty');
-  await getButton('routes.new').tap();
+  await getButtonByKey('routes.new').tap();
   await expect(page.getByText(t('routes.noStops'))).toBeVisible();
   await captureScreen('route-editor-empty');
-  await captureSheet('route-favorites-empty', getButton('routes.addFromFavorites'));
+  await captureSheet('route-favorites-empty', getButtonByKey('routes.addFromFavorites'));
 
   await saveFavorites(uid, LONDON_STOP_NAMES);
-  await getButton('routes.addFromFavorites').tap();
+  await getButtonByKey('routes.addFromFavorites').tap();
   await page.getByRole('checkbox', { name: 'Tower Bridge' }).tap();
   await captureScreen('route-favorites');
-  await getButton('common.done').tap();
+  await getButtonByKey('common.done').tap();
   await page.getByLabel(t('routes.name')).fill('A very long walk along the Thames. '.repeat(2));
   await captureScreen('route-editor-invalid');
   await page.getByLabel(t('routes.name')).clear();
-  await getButton('common.back').tap();
+  await getButtonByKey('common.back').tap();
 
   await createRoute(uid, 'A long weekend of spies and detectives', LONDON_STOP_NAMES);
   await createRoute(uid, 'Riverside', ['Big Ben', 'Unpublished', 'Tate Modern']);
@@ -42,20 +35,20 @@ test('routes', async ({ app, page, t, captureScreen }) => {
   await captureScreen('routes');
 
   await openItinerary(page, 'Wizards in London');
-  await captureSheet('route-shortest-order', getButton('routes.shortestOrder'));
+  await captureSheet('route-shortest-order', getButtonByKey('routes.shortestOrder'));
   await captureScreen('route-editor');
-  await captureSheet('route-menu', getButton('common.moreActions'));
+  await captureSheet('route-menu', getButtonByKey('common.moreActions'));
   await captureSheet('route-stop-menu', page.getByRole('button', { name: /^2 Tower Bridge/ }));
-  await getButton('common.back').tap();
+  await getButtonByKey('common.back').tap();
 
   await openItinerary(page, 'A long weekend');
-  await captureSheet('route-link-parts', getButton('routes.openInGoogleMaps'));
+  await captureSheet('route-link-parts', getButtonByKey('routes.openInGoogleMaps'));
   await page.getByText(t('routes.stopHint')).scrollIntoViewIfNeeded();
   await captureScreen('route-editor-full');
-  await getButton('common.back').tap();
+  await getButtonByKey('common.back').tap();
 
-  await page.goto(`/locations/${getStopId('Big Ben')}`);
-  await captureSheet('route-picker', getButton('routes.addToRoute'));
+  await page.goto(`/locations/${getLocationIdByName('Big Ben')}`);
+  await captureSheet('route-picker', getButtonByKey('routes.addToRoute'));
 
   await page.goto('/routes');
   await expect(page.getByText('Wizards in London')).toBeVisible();

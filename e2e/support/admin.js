@@ -2,20 +2,16 @@ import { randomUUID } from 'node:crypto';
 import { connectToStack } from '../../dev/stack/connectToStack.js';
 import { saveLocation } from '../../functions/src/catalog/saveLocation.js';
 import { createReports } from '../../functions/src/testing/createReports.js';
+import { findDocuments } from './stack.js';
 
 /** Saves `fields` over `location` as a second curator, and keeps its links. */
 export async function saveAsOtherCurator(location, fields) {
-  const services = connectToStack();
-  const { docs } = await services.db
-    .collection('location_shows')
-    .where('location_id', '==', location.id)
-    .get();
-  return saveLocation(services, {
+  return saveLocation(connectToStack(), {
     locationId: location.id,
     expectedUpdatedAt: location.updated_at,
     curatorId: 'other-curator',
     fields: { ...location, ...fields },
-    links: docs.map((link) => link.data()),
+    links: await findDocuments('location_shows', 'location_id', location.id),
   });
 }
 
@@ -23,10 +19,6 @@ export async function saveAsOtherCurator(location, fields) {
 export function reportTarget(targetType, targetId, reasons, ageMs) {
   const services = { ...connectToStack(), getNowMs: () => Date.now() - ageMs };
   return createReports(services, targetType, targetId, reasons);
-}
-
-export function getField(scope, name) {
-  return scope.getByRole('textbox', { name, exact: true });
 }
 
 /** Writes a saved one-day journey through `locations`, and returns its id. */

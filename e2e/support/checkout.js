@@ -1,6 +1,8 @@
+import { getButton } from './locators.js';
+
 /** Taps `buttonName` in the test store's open sheet. */
 export function tapStoreButton(page, buttonName) {
-  return page.getByRole('dialog').getByRole('button', { name: buttonName, exact: true }).tap();
+  return getButton(page.getByRole('dialog'), buttonName).tap();
 }
 
 /** Taps Subscribe, in any language, then `buttonName` in the test checkout. */

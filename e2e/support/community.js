@@ -15,7 +15,3 @@ export async function createPost(authorId, fields) {
 export function findPost(page, text) {
   return page.getByRole('article').filter({ hasText: text });
 }
-
-export function findButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).first();
-}

@@ -40,12 +40,5 @@ export function createMapDriver(page) {
       await searchField.fill(text);
       await getResult(title).tap();
     },
-
-    /** Sets the simulated phone's position, which the locate button then shows. */
-    setPosition: (position) =>
-      page.evaluate(
-        (point) => window.setwardDev.fakeDevice.updateState({ position: point }),
-        position,
-      ),
   };
 }

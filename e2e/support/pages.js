@@ -2,6 +2,7 @@ import { getLocationId, getShowId } from '@setward/domain/catalogIds';
 import times from 'lodash/times.js';
 import { connectToStack } from '../../dev/stack/connectToStack.js';
 import { publishLocations } from '../../functions/src/testing/publishLocations.js';
+import { requestDevServer } from './stack.js';
 
 export const TOWER_BRIDGE_PATH = `/locations/${getLocationId('Q83125')}`;
 export const STUDIO_SHOW_COUNT = 824;
@@ -50,14 +51,5 @@ export async function publishLargePages() {
 
 /** Adds or changes a show of the TMDB stand-in. */
 export async function putTmdbShow({ media_type: tmdbType, tmdb_id: tmdbId }, fields) {
-  await fetch(`${connectToStack().addresses.devServerUrl}/tmdb/shows/${tmdbType}/${tmdbId}`, {
-    method: 'PUT',
-    headers: { 'content-type': 'application/json' },
-    body: JSON.stringify(fields),
-  });
-}
-
-/** Screens below the top of the stack stay in the DOM, so hidden text is excluded. */
-export function getVisibleText(page, text) {
-  return page.getByText(text).filter({ visible: true });
+  await requestDevServer('PUT', `/tmdb/shows/${tmdbType}/${tmdbId}`, fields);
 }

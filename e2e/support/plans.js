@@ -1,41 +1,17 @@
 import { expect } from '@playwright/test';
-import { getLocationId } from '@setward/domain/catalogIds';
 import { MAX_MEMBER_JOURNEYS_PER_DAY } from '@setward/domain/plans';
-import { toRecord } from '@setward/domain/records';
 import { HOUR_MS } from '@setward/domain/time';
 import escapeRegExp from 'lodash/escapeRegExp.js';
 import times from 'lodash/times.js';
 import { saveItems } from '../../dev/seed/saveItems.js';
 import { createRouteDocument } from '../../dev/seed/seedPlans.js';
 import { connectToStack } from '../../dev/stack/connectToStack.js';
-
-/** The `source_id` of ten starter locations, by name. */
-const LONDON_SOURCE_IDS = {
-  "King's Cross Station": 'Q219867',
-  'Tower Bridge': 'Q83125',
-  "St Paul's Cathedral": 'Q173882',
-  'Leadenhall Market': 'Q961148',
-  'Big Ben': 'Q41225',
-  'Borough Market': 'Q894072',
-  'Tate Modern': 'Q193375',
-  'National Gallery': 'Q180788',
-  'MI6 Building': 'Q198536',
-  'Natural History Museum': 'Q309388',
-};
-
-export const LONDON_STOP_NAMES = Object.keys(LONDON_SOURCE_IDS);
-
-// Any other name stands for a location that is not in the catalog.
-function getSourceId(stopName) {
-  return LONDON_SOURCE_IDS[stopName] ?? stopName;
-}
-
-export function getStopId(stopName) {
-  return getLocationId(getSourceId(stopName));
-}
+import { getLocationIdByName, getSourceId, LONDON_STOP_NAMES } from './catalog.js';
+import { getButton } from './locators.js';
+import { findDocuments, requestDevServer } from './stack.js';
 
 export function saveFavorites(uid, stopNames) {
-  return saveItems(connectToStack(), uid, { locationIds: stopNames.map(getStopId) });
+  return saveItems(connectToStack(), uid, { locationIds: stopNames.map(getLocationIdByName) });
 }
 
 export function createRoute(uid, name, stopNames = LONDON_STOP_NAMES.slice(0, 2)) {
@@ -43,9 +19,8 @@ export function createRoute(uid, name, stopNames = LONDON_STOP_NAMES.slice(0, 2)
   return createRouteDocument(connectToStack(), uid, { name, sourceIds });
 }
 
-export async function readUserRecords(collection, uid) {
-  const query = connectToStack().db.collection(collection).where('user_id', '==', uid);
-  return (await query.get()).docs.map(toRecord);
+export function readUserRecords(collection, uid) {
+  return findDocuments(collection, 'user_id', uid);
 }
 
 export function exhaustJourneyQuota(uid) {
@@ -59,15 +34,7 @@ export function exhaustJourneyQuota(uid) {
 
 /** See createAiRouter. Tests run in parallel, so each needs a `reply.match` of its own. */
 export function queueAiReply(reply) {
-  return fetch(`${connectToStack().addresses.devServerUrl}/ai/replies`, {
-    method: 'POST',
-    headers: { 'content-type': 'application/json' },
-    body: JSON.stringify(reply),
-  });
-}
-
-export function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
+  return requestDevServer('POST', '/ai/replies', reply);
 }
 
 /** Taps the card of a route or journey. */
