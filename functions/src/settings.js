@@ -10,7 +10,7 @@ const certificateListSchema = z
   .pipe(z.array(z.base64().min(1)));
 
 // A feature whose settings are absent replies with its notice; the other features keep working.
-const settingsSchema = z.object({
+export const settingsSchema = z.object({
   APP_ID: z.string().default('app.setward'),
   PUBLIC_BASE_URL: baseUrlSchema.optional(),
   CONTACT_EMAIL: z.email().optional(),
