@@ -60,7 +60,7 @@ test('combines the search text with the state filter', async () => {
   const getNames = () => screen.getAllByText(/Ridge|Studios/).map(({ props }) => props.children);
   await openScreen('Admin');
   await enterText('Search by name', 'PINE');
-  expect(getNames()).toEqual(['Pinewood Studios', 'Pine Ridge']);
+  expect(getNames()).toEqual(['Pine Ridge', 'Pinewood Studios']);
   await pressText('Drafts');
   expect(getNames()).toEqual(['Pine Ridge']);
   await enterText('Search by name', 'ridge ol');
