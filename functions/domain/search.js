@@ -72,7 +72,7 @@ export function planCollectionQueries(collection, text, options = {}) {
     orderBy: null,
     limit: queryLimit,
   });
-  if (text.trim() === '') {
+  if (text.trim() === '' && limit > 0) {
     return isLocationSearch
       ? [createOrderedQuery(MATCH_ALL_TERM, limit)]
       : [{ collection, filters: [], orderBy: ['location_count', 'desc'], limit }];
@@ -85,13 +85,13 @@ export function planCollectionQueries(collection, text, options = {}) {
     return [];
   }
   const leadingLimit = Math.min(MAX_LEADING_READ_COUNT, Math.floor(limit / 4));
-  const unorderedLimit = Math.ceil((limit - leadingLimit) / (terms.length > 1 ? 2 : 3));
-  const hasFallback = isLocationSearch && terms.length > 1 && limit > 1;
+  const unorderedLimit = Math.ceil((limit - leadingLimit) / 2);
+  const hasFallback = isLocationSearch && terms.length > 1 && unorderedLimit > 1;
   return [
     {
       ...createUnorderedQuery(terms, unorderedLimit),
       // An empty result is billed as one read.
-      fallback: hasFallback ? createUnorderedQuery([terms[0]], limit - 1) : null,
+      fallback: hasFallback ? createUnorderedQuery([terms[0]], unorderedLimit - 1) : null,
     },
     createOrderedQuery(terms[0], limit - leadingLimit - unorderedLimit),
     createOrderedQuery(getLeadingWordsTerm(text), leadingLimit),

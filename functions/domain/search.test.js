@@ -124,6 +124,12 @@ test('runs the ordered queries only when the unordered one reaches its limit', a
   }
 });
 
+test('plans no query when limit is 0', () => {
+  for (const text of ['', 'paris', 'paris opera']) {
+    assert.deepEqual(planCollectionQueries('locations', text, { limit: 0 }), []);
+  }
+});
+
 test('suggests no show without a published location', () => {
   const shows = [0, 1].map((count) => createRecord(`Show ${count}`, { location_count: count }));
   assert.deepEqual(rankMatches(shows, ''), [shows[1]]);
