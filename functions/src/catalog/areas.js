@@ -10,6 +10,9 @@ const NAMESAKE_DISTANCE_METERS = 100_000;
 const COORDINATE_PRECISION = 5;
 const UNITS_PER_DEGREE = 10 ** COORDINATE_PRECISION;
 const BOUNDS_DEVIATION_COUNT = 2;
+// An area with more locations than a view can draw opens on its center.
+const DENSE_AREA_LOCATION_COUNT = 80;
+const DENSE_BOUNDS_DEVIATION_COUNT = 0.5;
 const BOUNDS_MARGIN_DEGREES = 0.01;
 
 export const EMPTY_AREA_TOTALS = {
@@ -66,7 +69,9 @@ function getAxisRange(area, axis) {
   const mean = area.moments[axis].sum / count;
   const deviation = Math.sqrt(Math.max(0, area.moments[axis].square_sum / count - mean ** 2));
   const center = area.anchor[axis] + mean / UNITS_PER_DEGREE;
-  const radius = (BOUNDS_DEVIATION_COUNT * deviation) / UNITS_PER_DEGREE + BOUNDS_MARGIN_DEGREES;
+  const deviationCount =
+    count > DENSE_AREA_LOCATION_COUNT ? DENSE_BOUNDS_DEVIATION_COUNT : BOUNDS_DEVIATION_COUNT;
+  const radius = (deviationCount * deviation) / UNITS_PER_DEGREE + BOUNDS_MARGIN_DEGREES;
   return [center - radius, center, center + radius].map((value) =>
     round(value, COORDINATE_PRECISION),
   );

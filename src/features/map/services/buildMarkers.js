@@ -1,11 +1,13 @@
 import {
   getBoundsOfPoints,
+  getDistanceMeters,
   getLongitudeSpan,
   isInBounds,
   wrapLongitude,
 } from '@setward/domain/geo';
 import { MAX_MAP_ZOOM } from '@setward/domain/tiles';
 import { projectPoint, TILE_SIZE_PIXELS } from '@setward/domain/viewport';
+import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import Supercluster from 'supercluster';
 
@@ -16,6 +18,7 @@ const RADIUS_GROWTH_FACTOR = 1.25;
 const MARKER_MARGIN_PIXELS = 24;
 // Points this far outside the view are clustered too, so that a pan keeps the visible clusters.
 const INPUT_MARGIN_PIXELS = 256;
+const TRIMMED_LOCATION_SHARE = 0.8;
 
 function padBounds(bounds, zoom, marginPixels) {
   const lngMargin = (360 * marginPixels) / (TILE_SIZE_PIXELS * 2 ** zoom);
@@ -56,6 +59,29 @@ function getCorners({ south, west, north, east }) {
   ];
 }
 
+function getCount(point) {
+  return point.count ?? 1;
+}
+
+/** Returns the bounds of a cluster without its outliers, which would make each tap a small zoom step. */
+function getTrimmedBounds(points, count) {
+  const getMean = (axis) => sumBy(points, (point) => point[axis] * getCount(point)) / count;
+  const centroid = { lat: getMean('lat'), lng: getMean('lng') };
+  const corners = [];
+  let remainingCount = count * TRIMMED_LOCATION_SHARE;
+  for (const point of sortBy(points, (member) => getDistanceMeters(centroid, member))) {
+    // A group's own outliers are unknown, so its bounds are halved around its centroid.
+    for (const { lat, lng } of isGroup(point) ? getCorners(point.bounds) : [point]) {
+      corners.push({ lat: (lat + point.lat) / 2, lng: (lng + point.lng) / 2 });
+    }
+    remainingCount -= getCount(point);
+    if (remainingCount <= 0) {
+      break;
+    }
+  }
+  return getBoundsOfPoints(corners);
+}
+
 function canSeparate(bounds, zoom) {
   const [first, second] = getCorners(bounds).map(projectPoint);
   const maxSpanPixels =
@@ -63,15 +89,14 @@ function canSeparate(bounds, zoom) {
   return Math.round(zoom) < MAX_MAP_ZOOM && maxSpanPixels > CLUSTER_RADIUS_PIXELS;
 }
 
-function createPinMarker(pin) {
+function createPinItem(pin) {
   return { type: 'pin', id: pin.id, lat: pin.lat, lng: pin.lng, pin };
 }
 
-function createMarker(points, zoom) {
+function createClusterItem(points, zoom) {
   if (points.length === 1 && !isGroup(points[0])) {
-    return createPinMarker(points[0]);
+    return createPinItem(points[0]);
   }
-  const getCount = (point) => point.count ?? 1;
   const count = sumBy(points, getCount);
   const bounds = getBoundsOfPoints(
     points.flatMap((point) => (isGroup(point) ? getCorners(point.bounds) : point)),
@@ -83,7 +108,7 @@ function createMarker(points, zoom) {
     lat: sumBy(points, 'lat') / points.length,
     lng: sumBy(points, 'lng') / points.length,
     count,
-    bounds,
+    bounds: count > MAX_MARKER_COUNT ? getTrimmedBounds(points, count) : bounds,
     pins: points.some(isGroup) || canSeparate(bounds, zoom) ? null : points,
   };
 }
@@ -127,13 +152,13 @@ export function buildMarkers(view) {
     ...groups.sort((first, second) => second.count - first.count),
     ...pins.filter((pin) => pin.id !== selectedPin?.id),
   ];
-  const selectedMarkers = selectedPin ? [createPinMarker(selectedPin)] : [];
+  const selectedMarkers = selectedPin ? [createPinItem(selectedPin)] : [];
   const markerBounds = padBounds(bounds, zoom, MARKER_MARGIN_PIXELS);
   const level = Math.max(0, Math.floor(zoom));
   for (let radius = CLUSTER_RADIUS_PIXELS; ; radius *= RADIUS_GROWTH_FACTOR) {
     const clusters = clusterPoints(points, markerBounds, level, radius);
     if (clusters.length + selectedMarkers.length <= MAX_MARKER_COUNT) {
-      return [...clusters.map((members) => createMarker(members, zoom)), ...selectedMarkers];
+      return [...clusters.map((members) => createClusterItem(members, zoom)), ...selectedMarkers];
     }
   }
 }

@@ -39,6 +39,14 @@ test('lists the pins of a cluster only when no zoom separates them', () => {
   ]);
 });
 
+test('leaves outliers out of the bounds of a cluster above MAX_MARKER_COUNT', () => {
+  const outlier = createPin({ id: 'outlier', lat: 52, lng: 0.5 });
+  const pins = [...createPinGrid(STATION, 10, 0.001), outlier];
+  const [{ count, bounds }] = buildMarkers({ ...createView(STATION, 4), pins });
+  expect(count).toBe(pins.length);
+  expect(bounds.north).toBeCloseTo(STATION.lat + 0.009, 4);
+});
+
 test('keeps selectedPin out of clusters', () => {
   const view = { ...createView(STATION, 10), pins: [STATION, PLATFORM], selectedPin: STATION };
   expect(buildMarkers(view).map(({ pin }) => pin)).toEqual([PLATFORM, STATION]);
