@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { requestPosition, selectIsPositionPermitted } from '../../../core/positionSlice';
 import { useServices } from '../../../core/services';
 import IconButton from '../../../ui/IconButton';
-import { showToast } from '../../../ui/toast';
+import { showErrorToast, showToast } from '../../../ui/toast';
 
 export default function LocateButton({ onLocated, style }) {
   const { t } = useTranslation();
@@ -24,7 +24,7 @@ export default function LocateButton({ onLocated, style }) {
       showToast(t('map.positionDenied'), {
         tone: 'info',
         actionLabel: t('common.openSettings'),
-        onAction: () => positionProvider.openSettings(),
+        onAction: () => positionProvider.openSettings().catch(showErrorToast),
       });
     }
   }

@@ -45,7 +45,12 @@ export default function MapBrowser({ layout }) {
 
   return (
     <>
-      <View aria-hidden={isCovered} inert={isCovered} style={StyleSheet.absoluteFill}>
+      <View
+        aria-hidden={isCovered}
+        collapsable={false}
+        inert={isCovered}
+        style={StyleSheet.absoluteFill}
+      >
         <MapView
           ref={mapCamera.mapRef}
           initialCamera={mapCamera.initialCamera}
