@@ -2,7 +2,7 @@
 // A manifest node is null (no locations), a leaf's hash, or [hash, ...fourChildNodes].
 import { quadkeyToTile, tileToBBOX, tileToQuadkey } from '@mapbox/tilebelt';
 import clamp from 'lodash/clamp.js';
-import { getDistanceMeters } from './geo.js';
+import { getDistanceMeters, RADIANS_PER_DEGREE } from './geo.js';
 import { projectPoint } from './viewport.js';
 
 export { decodeTile } from './tilePayload.js';
@@ -15,7 +15,6 @@ export const MAX_TILE_LEVEL = 18;
 export const MAX_MAP_ZOOM = 19;
 // A tile two levels above the zoom is at least 1,024 px wide, so a phone shows at most 2 x 2.
 const VIEW_LEVEL_OFFSET = 2;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export function decodeManifest(record) {
   return { root: record ? JSON.parse(record.payload) : null };

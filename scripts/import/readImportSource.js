@@ -1,6 +1,6 @@
 import { stat } from 'node:fs/promises';
 import mapValues from 'lodash/mapValues.js';
-import { isDifferentPlace } from '../../functions/src/catalog/importCatalog.js';
+import { isDifferentLocation } from '../../functions/src/catalog/importCatalog.js';
 import { UsageError } from '../UsageError.js';
 import { resolveColumns } from './columns.js';
 import { mergeRows } from './mergeRows.js';
@@ -41,7 +41,7 @@ function parseTable({ headers, unit, forEachRow }, columns, defaults) {
     if (sourceId && !firstRow) {
       firstRowsBySourceId.set(sourceId, result.values);
     }
-    return firstRow && isDifferentPlace(firstRow, result.values)
+    return firstRow && isDifferentLocation(firstRow, result.values)
       ? { cause: `source_id ${quoteValue(sourceId)} already names ${quoteValue(firstRow.name)}` }
       : result;
   }

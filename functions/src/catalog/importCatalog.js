@@ -23,12 +23,12 @@ import {
 const MAX_BATCH_RECORD_COUNT = 600;
 // The backoff of these attempts outlasts the 60 s for which a killed import's locks are held.
 const MAX_BATCH_ATTEMPT_COUNT = 12;
-const MAX_SAME_PLACE_DISTANCE_METERS = 1000;
+const MAX_SAME_LOCATION_DISTANCE_METERS = 1000;
 
 /** Detects a `source_id` that was reused for another place, as with the row numbers of two files. */
-export function isDifferentPlace(first, second) {
+export function isDifferentLocation(first, second) {
   return (
-    getDistanceMeters(first, second) > MAX_SAME_PLACE_DISTANCE_METERS &&
+    getDistanceMeters(first, second) > MAX_SAME_LOCATION_DISTANCE_METERS &&
     getNameKey(first.name) !== getNameKey(second.name) &&
     !(first.source_url && first.source_url === second.source_url)
   );
@@ -109,7 +109,7 @@ async function importBatch({ db, getNowMs }, batch, shouldPublish) {
     .map((input) => ({ ...input, id: getLocationId(input.source_id) }));
   function isConflicting({ locations }, input) {
     const { before } = locations.getEntry(input.id);
-    return before?.updated_by === null && isDifferentPlace(before, input);
+    return before?.updated_by === null && isDifferentLocation(before, input);
   }
 
   const changeSets = await runCatalogTransaction(

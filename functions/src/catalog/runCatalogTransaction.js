@@ -1,3 +1,4 @@
+import { MAX_IN_FILTER_VALUE_COUNT } from '@setward/domain/records';
 import { TILE_COLLECTION } from '@setward/domain/tiles';
 import chunk from 'lodash/chunk.js';
 import isEqual from 'lodash/isEqual.js';
@@ -13,7 +14,6 @@ export const CATALOG_COLLECTIONS = {
   areas: 'areas',
   tiles: TILE_COLLECTION,
 };
-const MAX_IN_FILTER_VALUE_COUNT = 30;
 
 /** Unlike toRecord, keeps timestamps, so that the record can be written back. */
 export function toStoredRecord(snapshot) {

@@ -1,5 +1,6 @@
 import { getShowId } from '@setward/domain/catalogIds';
 import { getRelationId } from '@setward/domain/records';
+import { EMPTY_SHOW_DETAILS } from '@setward/domain/showDetails';
 import { Timestamp } from 'firebase-admin/firestore';
 import cloneDeep from 'lodash/cloneDeep.js';
 import get from 'lodash/get.js';
@@ -33,12 +34,7 @@ const NEW_LOCATION_FIELDS = {
 };
 const NEW_SHOW_FIELDS = {
   country_counts: {},
-  overview: '',
-  genres: [],
-  cast: [],
-  crew: [],
-  translations: {},
-  cached_at: null,
+  ...EMPTY_SHOW_DETAILS,
 };
 
 export function isEmptyValue(value) {
