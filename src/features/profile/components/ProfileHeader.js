@@ -42,17 +42,17 @@ export default function ProfileHeader({ action }) {
         <StatRow
           stats={[
             {
-              label: t('profile.posts', { count: profile.post_count }),
+              label: t('community.stat.posts', { count: profile.post_count }),
               value: profile.post_count,
               onPress: () => navigation.navigate('MyPosts'),
             },
             {
-              label: t('profile.followers', { count: profile.follower_count }),
+              label: t('community.stat.followers', { count: profile.follower_count }),
               value: profile.follower_count,
               onPress: () => openFollowList('followers'),
             },
             {
-              label: t('profile.following'),
+              label: t('community.stat.following', { count: profile.following_count }),
               value: profile.following_count,
               onPress: () => openFollowList('following'),
             },

@@ -72,7 +72,7 @@ export default function FavoritesPicker({ routeId, onSearchCatalog, onDone }) {
             scene="park"
             message={t(
               deferredText.trim() && favorites.length > 0
-                ? 'catalog.noMatches'
+                ? 'routes.noMatchingFavorites'
                 : 'routes.noFavorites',
             )}
           />

@@ -6,7 +6,7 @@ import { colors, radii } from '../../../ui/theme';
 /** `number` is undefined for a stop that is left out of the path. */
 export default function StopNumber({ number, style }) {
   return (
-    <View style={[styles.disc, !number && styles.excluded, style]}>
+    <View style={[styles.badge, !number && styles.excluded, style]}>
       {number ? (
         <AppText variant="smallLabel" allowFontScaling={false} style={styles.text}>
           {number}
@@ -19,7 +19,7 @@ export default function StopNumber({ number, style }) {
 }
 
 const styles = StyleSheet.create({
-  disc: {
+  badge: {
     width: 24,
     height: 24,
     alignItems: 'center',
