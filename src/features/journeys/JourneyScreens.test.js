@@ -1,13 +1,15 @@
 import NetInfo from '@react-native-community/netinfo';
 import { buildSearchFields } from '@setward/domain/search';
 import { DAY_MS } from '@setward/domain/time';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import range from 'lodash/range';
 import { createNetworkMonitor } from '../../adapters/createNetworkMonitor';
 import { createAppError } from '../../core/errors';
 import { navigationRef } from '../../core/navigation';
 import { advanceTime, renderApp, TEST_UID, pressButton } from '../../testing/createTestApp';
-import { createPlanApp, getStopIds } from '../routes/testing/createPlanApp';
+import { mapViewChanged } from '../catalog/mapViewSlice';
+import { buildTestCatalog, createTestPin } from '../map/testing/buildTestCatalog';
+import { createPlanApp, getStopIds, LOCATIONS } from '../routes/testing/createPlanApp';
 
 const AREA = {
   id: 'area-1',
@@ -18,6 +20,15 @@ const AREA = {
   location_count: 12,
   popularity: 9,
   ...buildSearchFields(['London']),
+};
+
+const SHOW = {
+  id: 'show-1',
+  title: 'Breaking Bad',
+  media_type: 'tv',
+  location_count: 3,
+  popularity: 9,
+  ...buildSearchFields(['Breaking Bad']),
 };
 
 function createJourney(stopNumbersByDay, fields) {
@@ -43,10 +54,19 @@ async function replyWithJourney(functionName, { journey_id: id, days }) {
 }
 
 async function renderGenerator(adapters) {
-  const app = await createPlanApp({ areas: [AREA] }, adapters);
+  const app = await createPlanApp({ areas: [AREA], shows: [SHOW] }, adapters);
   await renderApp(app, 'JourneyGenerator');
   await pressButton(/Choose a city or area/);
   await pressButton(/London/);
+  return app;
+}
+
+async function renderAreaPicker(adapters) {
+  const catalog = buildTestCatalog([createTestPin('Big Ben', 51.5, -0.12)]);
+  const app = await createPlanApp({ ...catalog, locations: LOCATIONS }, adapters);
+  app.backend.callFunction.mockImplementation(replyWithJourney);
+  await renderApp(app, 'JourneyGenerator');
+  await pressButton(/Choose a city or area/);
   return app;
 }
 
@@ -97,6 +117,68 @@ test('repeats journey_id after a lost reply, and says when the plan has fewer da
   ).toBeOnTheScreen();
 });
 
+test('"Near me" links to the settings when refused, and otherwise sends a rounded position', async () => {
+  const positionProvider = {
+    getPermission: async () => ({ granted: false }),
+    requestPermission: jest
+      .fn(async () => ({ granted: true }))
+      .mockResolvedValueOnce({ granted: false }),
+    getPosition: async () => ({ lat: 51.51234, lng: -0.13456 }),
+    watchPosition: () => () => {},
+    openSettings: jest.fn(async () => {}),
+  };
+  const { backend } = await renderAreaPicker({ positionProvider });
+
+  await pressButton('Near me');
+  await pressButton(/Open settings/i);
+  expect(positionProvider.openSettings).toHaveBeenCalledTimes(1);
+  await pressButton('Near me');
+  expect(screen.getByText('Near me · London')).toBeOnTheScreen();
+  await submitFirstGeneration();
+
+  expect(backend.callFunction.mock.lastCall[1]).toMatchObject({
+    area: 'London',
+    lat: 51.51,
+    lng: -0.13,
+  });
+});
+
+test('"Center of the map" sends the center of the last view and suggests its shows', async () => {
+  const { backend, store } = await renderAreaPicker();
+  const bounds = { south: 51.4, west: -0.2, north: 51.6, east: 0 };
+  act(() => {
+    store.dispatch(mapViewChanged({ bounds, zoom: 11, viewedAt: Date.now() }));
+  });
+
+  await pressButton('Center of the map');
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Skyfall' }));
+  await submitFirstGeneration();
+
+  expect(backend.callFunction.mock.lastCall[1]).toMatchObject({
+    area: 'London',
+    lat: 51.5,
+    lng: -0.1,
+    interests: ['Skyfall'],
+  });
+});
+
+test('sends a show from "Add a film or series", and says when it is in unmatched_shows', async () => {
+  const { backend } = await renderGenerator();
+  backend.callFunction.mockImplementation(async (functionName, request) => ({
+    ...(await replyWithJourney(functionName, request)),
+    unmatched_shows: request.interests,
+  }));
+
+  await pressButton('Add a film or series');
+  await pressButton(/Breaking Bad/);
+  expect(screen.getByRole('checkbox', { name: 'Breaking Bad' })).toBeChecked();
+  await submitFirstGeneration();
+
+  expect(
+    screen.getByText('We found no filming locations to visit here for Breaking Bad.'),
+  ).toBeOnTheScreen();
+});
+
 test('opens Premium when the server reports journey_limit', async () => {
   const { backend } = await renderGenerator();
   const availableAt = Date.now() + DAY_MS;
@@ -137,6 +219,7 @@ test('converts a journey of 10 stops to one route', async () => {
   expect(backend.callFunction.mock.calls).toMatchObject([
     ['saveRoute', { name: 'Spies', stop_ids: getStopIds(...range(1, 11)) }],
   ]);
+  expect(screen.getByText('Route saved')).toBeOnTheScreen();
 });
 
 test('converts the selected day of a journey of 11 stops', async () => {

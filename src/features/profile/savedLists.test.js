@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getShowId } from '@setward/domain/catalogIds';
+import { buildSearchFields } from '@setward/domain/search';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { selectionAsync } from 'expo-haptics';
 import { Image } from 'expo-image';
@@ -9,6 +10,7 @@ import {
   advanceTime,
   createMemberBackend,
   createTestApp,
+  pressButton,
   renderApp,
 } from '../../testing/createTestApp';
 import { toggleFavorite } from '../favorites/favoriteActions';
@@ -71,7 +73,7 @@ test('shows a favorite and its page after a restart in which reads throw or retu
   expect(selectFavoriteIds(restartedApp.store.getState())).toEqual(['L2', 'L1']);
 });
 
-test('labels an unpublished favorite, and deletes it only after Undo has lapsed', async () => {
+test('labels an unpublished favorite, and deletes it only after the Undo timeout', async () => {
   const { app, backend } = await createAppWithItems({}, [toggleFavorite(LOCATIONS[0])]);
   await renderApp(app, 'Favorites');
   expect(screen.getByText('Tower Bridge')).toBeOnTheScreen();
@@ -126,4 +128,25 @@ test('lists a movie and a series with the same tmdb_id separately', async () => 
   expect(screen.getByText('The Matrix Revolutions')).toBeOnTheScreen();
   expect(screen.getByText('Sabrina, the Teenage Witch')).toBeOnTheScreen();
   expect(backend.findRecords({ collection: 'watchlist' })).toHaveLength(2);
+});
+
+test('adds a show to an empty watchlist from "Add a film or series"', async () => {
+  const show = {
+    id: 'show-1',
+    title: 'Skyfall',
+    media_type: 'movie',
+    location_count: 2,
+    popularity: 9,
+  };
+  const { app, backend } = await createAppWithItems(
+    { shows: [{ ...show, ...buildSearchFields([show.title]) }] },
+    [],
+  );
+  await renderApp(app, 'Watchlist');
+
+  await pressButton('Add a film or series');
+  await pressButton(/Skyfall/);
+
+  expect(screen.getByLabelText('Skyfall: show 2 locations on the map')).toBeOnTheScreen();
+  expect(backend.findRecords({ collection: 'watchlist' })).toMatchObject([{ show_id: show.id }]);
 });

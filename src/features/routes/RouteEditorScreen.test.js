@@ -10,6 +10,7 @@ import {
   TEST_UID,
   pressButton,
 } from '../../testing/createTestApp';
+import { buildTestCatalog, createTestPin } from '../map/testing/buildTestCatalog';
 import { addStop, editRoute } from './routeActions';
 import { selectEditableRoutes } from './routeSelectors';
 import { createPlanApp, getStopIds, LOCATIONS } from './testing/createPlanApp';
@@ -138,6 +139,36 @@ test('excludes an unpublished stop from the total, the shortest order, the link 
   expect(app.services.shareSheet.shareText).toHaveBeenCalledWith(
     `Wizards\n\n1. Stop 1\n2. Stop 2\n3. Stop 3\n${Linking.openURL.mock.lastCall[0]}`,
   );
+});
+
+test('adds a stop that is no favorite from "Search all places"', async () => {
+  const { locations } = buildTestCatalog([createTestPin('Somerset House', 0, 0)]);
+  const app = await createPlanApp({
+    routes: [createRouteRecord([1, 2])],
+    locations: [...LOCATIONS, { ...locations[0], photos: [] }],
+  });
+  await renderEditor(app);
+
+  await pressButton('Add from favorites');
+  fireEvent.changeText(screen.getByLabelText('Search favorites'), 'somerset');
+  await pressButton('Search all places');
+  await pressButton(/Somerset House/);
+
+  expect(getRoutes(app)[0].stop_ids).toEqual([...getStopIds(1, 2), 'SomersetHouse']);
+  expect(screen.getByLabelText('Reorder Somerset House')).toBeOnTheScreen();
+});
+
+test('ignores Undo after the edits are discarded', async () => {
+  const app = await createPlanApp({ routes: [createRouteRecord([1, 2, 3, 4])] });
+  await renderEditor(app);
+  await pressButton('Remove Stop 4');
+  await pressButton('Remove Stop 3');
+  await pressButton('Back');
+  await pressButton(/^Discard/);
+
+  await pressButton('Undo');
+
+  expect(getRoutes(app)).toMatchObject([{ stop_ids: getStopIds(1, 2, 3, 4), hasDraft: false }]);
 });
 
 test('duplicates, reverses, renames, and deletes with Undo from the list', async () => {

@@ -108,8 +108,12 @@ export function openAsRoute({ name, stop_ids }) {
     const routeId =
       selectEditableRoutes(getState()).find((route) => isEqual(route.stop_ids, stop_ids))?.id ??
       dispatch(createRoute({ name, stop_ids }));
-    if (routeId) {
-      dispatch(openRouteEditor(routeId));
+    if (!routeId) {
+      return;
+    }
+    dispatch(openRouteEditor(routeId));
+    if (!selectEditableRoute(getState(), routeId).hasDraft) {
+      showToast(i18n.t('routes.saved'));
     }
   };
 }
