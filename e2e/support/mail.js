@@ -12,6 +12,6 @@ export async function readSignInMail(email) {
   const response = await fetch(`${messagesUrl}?${new URLSearchParams({ to: email })}`);
   const [message] = await response.json();
   const [link] = message.text.match(/http\S+/);
-  const code = new URL(link).searchParams.get('code');
+  const code = new URLSearchParams(new URL(link).hash.slice(1)).get('code');
   return { ...message, code, link, htmlUrl: `${messagesUrl}/${message.id}` };
 }

@@ -54,8 +54,9 @@ function consumeRequestLimits(context, email) {
 
 async function sendSignInMail(context, { email, locale, code }) {
   const { logger, mailer, settings } = context;
-  const appPath = `sign-in?${new URLSearchParams({ email, code })}`;
-  const link = buildShareUrl(settings.PUBLIC_BASE_URL, appPath);
+  // A browser does not send the fragment, so the address and the code stay out of request logs.
+  const fragment = new URLSearchParams({ email, code });
+  const link = `${buildShareUrl(settings.PUBLIC_BASE_URL, 'sign-in')}#${fragment}`;
   try {
     await mailer.sendMail(buildSignInMail({ email, locale, code, link }));
   } catch (error) {

@@ -28,7 +28,9 @@ function createFixture() {
       const reply = await runCallable(requestSignInLink, services, { email, locale: 'en' }, caller);
       assert.deepEqual(reply, {});
       const [link] = sendMail.mock.calls.at(-1).arguments[0].text.match(/https:\S+/);
-      const { searchParams } = new URL(link);
+      const [requestUrl, fragment] = link.split('#');
+      assert.equal(requestUrl, 'https://links.setward.test/openLink/sign-in');
+      const searchParams = new URLSearchParams(fragment);
       assert.equal(searchParams.get('email'), email.trim().toLowerCase());
       return searchParams.get('code');
     },

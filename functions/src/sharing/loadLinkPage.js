@@ -3,16 +3,12 @@ import { localizeShow } from '@setward/domain/showDetails';
 import compact from 'lodash/compact.js';
 import upperFirst from 'lodash/upperFirst.js';
 import pTimeout from 'p-timeout';
-import { z } from 'zod';
 import { readRecord } from '../core/readRecord.js';
 import { getDeletionPage } from './getDeletionPage.js';
 
 // A Hosting rewrite keeps the function's name in the path; the function's own URL removes it.
 const PATH_PATTERN = /^(?:\/openLink)?\/(?<route>[a-z-]+)(?:\/(?<id>[^/]+))?\/?$/;
 const READ_TIMEOUT_MS = 8000;
-
-const signInParameterSchema = z.string().min(1).max(320);
-const signInQuerySchema = z.object({ email: signInParameterSchema, code: signInParameterSchema });
 
 async function readLinkTarget(db, collection, id) {
   return idSchema.safeParse(id).success
@@ -65,16 +61,14 @@ async function loadShowPage({ db, locale, t }, { id }) {
   };
 }
 
-async function getSignInPage({ t }, { query }) {
-  const { data: parameters } = signInQuerySchema.safeParse(query);
-  return (
-    parameters && {
-      appPath: `sign-in?${new URLSearchParams(parameters)}`,
-      title: t('signIn.title'),
-      summary: t('signIn.summary'),
-      body: t('signIn.body'),
-    }
-  );
+async function getSignInPage({ t }) {
+  return {
+    appPath: 'sign-in',
+    forwardsFragment: true,
+    title: t('signIn.title'),
+    summary: t('signIn.summary'),
+    body: t('signIn.body'),
+  };
 }
 
 /** Only a read of a validated `id` can fail. The app may still have that record cached. */
@@ -92,9 +86,9 @@ const PAGE_LOADERS = new Map([
 ]);
 
 /** Returns the plain-text content of the page for a request. `appPath` has only validated parts. */
-export async function loadLinkPage(context, { path, query }) {
+export async function loadLinkPage(context, { path }) {
   const { route, id } = PATH_PATTERN.exec(path)?.groups ?? {};
-  const page = await PAGE_LOADERS.get(route)?.(context, { id, query }).catch((error) =>
+  const page = await PAGE_LOADERS.get(route)?.(context, { id }).catch((error) =>
     getReadFailurePage(context, `${route}/${id}`, error),
   );
   return page

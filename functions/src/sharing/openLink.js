@@ -3,13 +3,18 @@ import { onRequest } from 'firebase-functions/v2/https';
 import keyBy from 'lodash/keyBy.js';
 import { defineTrigger } from '../core/defineTrigger.js';
 import { loadLinkPage } from './loadLinkPage.js';
-import { renderLinkPage } from './renderLinkPage.js';
+import { FRAGMENT_SCRIPT_HASH, renderLinkPage } from './renderLinkPage.js';
 import { translate } from './translate.js';
 
 const LOCALES_BY_LANGUAGE = keyBy(LOCALES, (locale) => locale.split('-')[0]);
 const RESPONSE_HEADERS = {
-  'content-security-policy':
-    "default-src 'none'; img-src https:; style-src 'unsafe-inline'; frame-ancestors 'none'",
+  'content-security-policy': [
+    "default-src 'none'",
+    'img-src https:',
+    `script-src 'sha256-${FRAGMENT_SCRIPT_HASH}'`,
+    "style-src 'unsafe-inline'",
+    "frame-ancestors 'none'",
+  ].join('; '),
   'referrer-policy': 'no-referrer',
   'x-content-type-options': 'nosniff',
   vary: 'accept-language',
