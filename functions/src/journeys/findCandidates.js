@@ -10,29 +10,31 @@ import { readLeafPins } from '../catalog/readNearbyPins.js';
 export const MAX_CANDIDATE_COUNT = 80;
 // With MAX_CHECKED_STOP_COUNT, these bound a generation at 250 document reads at any catalog size.
 const MAX_LEAF_COUNT = 56;
-const MAX_LINK_COUNT = 110;
+export const MAX_LINK_COUNT = 110;
 const MAX_CHOSEN_SHOW_LINK_COUNT = 70;
 
 async function readDocuments(query) {
   return (await query.get()).docs.map((snapshot) => snapshot.data());
 }
 
-// A pin names only its two best-known shows, so the chosen shows are looked up in the links.
-async function readChosenShowLinks(db, center, showTitles) {
+function createAreaLinkQuery(db, center) {
   const { south, west, north, east } = getBoundsOfCircle(center, JOURNEY_RADIUS_METERS);
-  const linksInLatitudeRange = db
+  const [minLng, maxLng] = west <= east ? [west, east] : [-180, 180];
+  return db
     .collection('location_shows')
     .where('state', '==', 'published')
     .where('location.lat', '>=', south)
-    .where('location.lat', '<=', north);
-  const [minLng, maxLng] = west <= east ? [west, east] : [-180, 180];
-  const areaLinks = linksInLatitudeRange
+    .where('location.lat', '<=', north)
     .where('location.lng', '>=', minLng)
     .where('location.lng', '<=', maxLng);
+}
+
+// A pin names only its two best-known shows, so the chosen shows are looked up in the links.
+async function readChosenShowLinks(db, center, showTitles) {
   const linkLists = await Promise.all(
     showTitles.map((title) =>
       readDocuments(
-        areaLinks
+        createAreaLinkQuery(db, center)
           .where('show.title', '==', title)
           .limit(Math.floor(MAX_CHOSEN_SHOW_LINK_COUNT / showTitles.length)),
       ),
@@ -41,8 +43,17 @@ async function readChosenShowLinks(db, center, showTitles) {
   return linkLists.flat();
 }
 
-/** Reads at most `maxCount` links that describe a scene, for the first of `locations` first. */
-async function readSceneLinks(db, locations, maxCount) {
+/**
+ * Reads at most `maxCount` links that describe a scene: all those of the area in one query when
+ * they fit, and otherwise those of `locations`, in that order.
+ */
+async function readSceneLinks(db, center, locations, maxCount) {
+  const areaQuery = createAreaLinkQuery(db, center)
+    .where('scene_note', '>', '')
+    .limit(maxCount + 1);
+  if ((await areaQuery.count().get()).data().count <= maxCount) {
+    return readDocuments(areaQuery);
+  }
   const links = [];
   for (const group of chunk(locations, MAX_IN_FILTER_VALUE_COUNT)) {
     if (links.length < maxCount) {
@@ -54,7 +65,7 @@ async function readSceneLinks(db, locations, maxCount) {
       links.push(...(await readDocuments(query.limit(maxCount - links.length))));
     }
   }
-  return orderBy(links, 'show.popularity', 'desc');
+  return links;
 }
 
 /**
@@ -76,8 +87,16 @@ export async function findCandidates(db, center, showTitles) {
   const candidates = uniqBy(rankedLocations, 'id')
     .filter((location) => isEligibleStop(location, center))
     .slice(0, MAX_CANDIDATE_COUNT);
-  const sceneLinks = await readSceneLinks(db, candidates, MAX_LINK_COUNT - chosenLinks.length);
-  const linksByLocationId = groupBy([...chosenLinks, ...sceneLinks], 'location_id');
+  const sceneLinks = await readSceneLinks(
+    db,
+    center,
+    candidates,
+    MAX_LINK_COUNT - chosenLinks.length,
+  );
+  const linksByLocationId = groupBy(
+    [...chosenLinks, ...orderBy(sceneLinks, 'show.popularity', 'desc')],
+    'location_id',
+  );
   return candidates.map((location) => ({
     ...location,
     links: uniqBy(linksByLocationId[location.id], 'show_id'),

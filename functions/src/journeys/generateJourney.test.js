@@ -5,7 +5,7 @@ import { offsetPoint } from '@setward/domain/testing/offsetPoint';
 import range from 'lodash/range.js';
 import { createTestServices } from '../testing/createTestServices.js';
 import { publishLocations } from '../testing/publishLocations.js';
-import { MAX_CANDIDATE_COUNT } from './findCandidates.js';
+import { MAX_CANDIDATE_COUNT, MAX_LINK_COUNT } from './findCandidates.js';
 import {
   createJourneyContext,
   createLocationInput,
@@ -38,8 +38,17 @@ await publishLocations(services, [
   ...range(MAX_CANDIDATE_COUNT + 1).map((index) => ({
     name: `Rank ${index}`,
     ...offsetPoint(DENSE_AREA_CENTER, 9000 - index * 100),
-    shows: [{ title: `Show ${index}`, popularity: 100 - index }],
+    shows: [{ title: `Show ${index}`, popularity: 100 - index, scene_note: `Scene ${index}` }],
   })),
+  {
+    name: 'Backlot',
+    ...DENSE_AREA_CENTER,
+    is_visitable: false,
+    shows: range(MAX_LINK_COUNT - MAX_CANDIDATE_COUNT).map((index) => ({
+      title: `Serial ${index}`,
+      scene_note: 'A chase.',
+    })),
+  },
   {
     name: 'Obscure',
     ...DENSE_AREA_CENTER,
@@ -98,6 +107,14 @@ test('sends MAX_CANDIDATE_COUNT candidates: the chosen shows’ first, then by p
     ...range(MAX_CANDIDATE_COUNT - 1).map((index) => `Rank ${index}`),
   ]);
   assert.equal(input.candidates[0].shows[0].title, 'Short 1');
+});
+
+test('sends the scenes of the candidates when the area has more than MAX_LINK_COUNT', async (testContext) => {
+  const { candidates } = await captureModelInput(testContext, DENSE_AREA_CENTER);
+  assert.deepEqual(
+    candidates.map(({ shows }) => shows[0].scene),
+    range(MAX_CANDIDATE_COUNT).map((index) => `Scene ${index}`),
+  );
 });
 
 test('lists the chosen shows that have no candidate in unmatched_shows', async (testContext) => {
