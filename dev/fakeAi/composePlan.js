@@ -10,7 +10,9 @@ import { plannerMessages } from './plannerMessages.js';
 const translate = createTranslator(plannerMessages);
 
 const NEIGHBORHOOD_RADIUS_METERS = 1500;
-const CHOSEN_SHOW_WEIGHT = 20;
+const CHOSEN_SHOW_WEIGHT = 60;
+const SCENE_WEIGHT_FACTOR = 3;
+const VISITED_NEIGHBORHOOD_WEIGHT_FACTOR = 0.25;
 const MAX_SHOW_TITLE_LENGTH = 24;
 const PHRASE_COUNT = 3;
 const TIP_KEYS_BY_CATEGORY = {
@@ -33,6 +35,24 @@ const TIP_KEYS_BY_CATEGORY = {
 
 function findChosenShow(candidate, input) {
   return candidate.shows.find(({ title }) => input.chosen_shows.includes(title));
+}
+
+function getWeight(candidate, index, input, variant) {
+  if (findChosenShow(candidate, input)) {
+    return CHOSEN_SHOW_WEIGHT;
+  }
+  const variantFactor = (index + variant) % PHRASE_COUNT === 0 ? 2 : 1;
+  const sceneFactor = candidate.shows[0]?.scene ? SCENE_WEIGHT_FACTOR : 1;
+  return (2 - index / input.candidates.length) * variantFactor * sceneFactor;
+}
+
+/** Returns `candidates` without `stops`, and with a lower weight for those near a stop. */
+function excludeStops(candidates, stops) {
+  return difference(candidates, stops).map((candidate) =>
+    stops.some((stop) => getDistanceMeters(stop, candidate) < NEIGHBORHOOD_RADIUS_METERS)
+      ? { ...candidate, weight: candidate.weight * VISITED_NEIGHBORHOOD_WEIGHT_FACTOR }
+      : candidate,
+  );
 }
 
 /** Returns the `stopCount` candidates with the best combination of weight and proximity. */
@@ -68,14 +88,12 @@ function composeTitle(input, variant) {
 export function composePlan(input, variant) {
   let candidates = input.candidates.map((candidate, index) => ({
     ...candidate,
-    weight: findChosenShow(candidate, input)
-      ? CHOSEN_SHOW_WEIGHT
-      : (2 - index / input.candidates.length) * ((index + variant) % PHRASE_COUNT === 0 ? 2 : 1),
+    weight: getWeight(candidate, index, input, variant),
   }));
   const plan = times(input.day_count, (dayIndex) => {
     const evenStopCount = Math.ceil(candidates.length / (input.day_count - dayIndex));
     const stops = pickNeighborhood(candidates, Math.min(input.max_stops_per_day, evenStopCount));
-    candidates = difference(candidates, stops);
+    candidates = excludeStops(candidates, stops);
     return {
       day: dayIndex + 1,
       stops: stops.map((stop, index) => ({
