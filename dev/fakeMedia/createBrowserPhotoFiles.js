@@ -1,7 +1,6 @@
-const CACHE_NAME = 'photos';
-
-const getCopyUrl = (id) => `/${CACHE_NAME}/${id}`;
-const openCache = () => caches.open(CACHE_NAME);
+const getCacheName = (uid) => `photos/${uid}`;
+const getCopyUrl = (id) => `/photos/${id}`;
+const openCache = (uid) => caches.open(getCacheName(uid));
 const readBody = async (response) => new Uint8Array(await response.arrayBuffer());
 const readBytes = async (uri) => readBody(await fetch(uri));
 
@@ -10,9 +9,9 @@ export function createBrowserPhotoFiles() {
   return {
     getSize: async (uri) => (await readBytes(uri)).byteLength,
     readBytes,
-    saveCopy: async (id, uri) => (await openCache()).put(getCopyUrl(id), await fetch(uri)),
-    readCopy: async (id) => readBody(await (await openCache()).match(getCopyUrl(id))),
-    removeCopy: async (id) => (await openCache()).delete(getCopyUrl(id)),
-    removeAllCopies: () => caches.delete(CACHE_NAME),
+    saveCopy: async (uid, id, uri) => (await openCache(uid)).put(getCopyUrl(id), await fetch(uri)),
+    readCopy: async (uid, id) => readBody(await (await openCache(uid)).match(getCopyUrl(id))),
+    removeCopy: async (uid, id) => (await openCache(uid)).delete(getCopyUrl(id)),
+    removeAllCopies: (uid) => caches.delete(getCacheName(uid)),
   };
 }

@@ -8,21 +8,21 @@ function deleteIfPresent(entry) {
 
 /**
  * Reads picked files, and keeps copies outside the cache directory, which the system may clear.
- * Copies are addressed by id, because an app update changes the absolute path on iOS.
+ * Copies are addressed by uid and id, because an app update changes the absolute path on iOS.
  */
 export function createPhotoFiles() {
-  const directory = new Directory(Paths.document, 'photos');
-  const getCopy = (id) => new File(directory, `${id}.jpg`);
+  const getDirectory = (uid) => new Directory(Paths.document, 'photos', uid);
+  const getCopy = (uid, id) => new File(getDirectory(uid), `${id}.jpg`);
   return {
     getSize: async (uri) => new File(uri).size,
     readBytes: (uri) => new File(uri).bytes(),
 
-    async saveCopy(id, uri) {
-      directory.create({ idempotent: true });
-      await new File(uri).copy(getCopy(id));
+    async saveCopy(uid, id, uri) {
+      getDirectory(uid).create({ idempotent: true, intermediates: true });
+      await new File(uri).copy(getCopy(uid, id));
     },
-    readCopy: (id) => getCopy(id).bytes(),
-    removeCopy: async (id) => deleteIfPresent(getCopy(id)),
-    removeAllCopies: async () => deleteIfPresent(directory),
+    readCopy: (uid, id) => getCopy(uid, id).bytes(),
+    removeCopy: async (uid, id) => deleteIfPresent(getCopy(uid, id)),
+    removeAllCopies: async (uid) => deleteIfPresent(getDirectory(uid)),
   };
 }

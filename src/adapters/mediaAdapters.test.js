@@ -69,15 +69,15 @@ describe('createPhotoFiles', () => {
     cachedFile.create();
     cachedFile.write(BYTES);
     expect(await photoFiles.getSize(cachedFile.uri)).toBe(4);
-    await photoFiles.saveCopy('first', cachedFile.uri);
-    await photoFiles.saveCopy('second', cachedFile.uri);
+    await photoFiles.saveCopy('ana', 'first', cachedFile.uri);
+    await photoFiles.saveCopy('ana', 'second', cachedFile.uri);
     cachedFile.delete();
 
-    await photoFiles.removeCopy('first');
-    await photoFiles.removeCopy('first');
-    await expect(photoFiles.readCopy('first')).rejects.toThrow();
-    expect(await createPhotoFiles().readCopy('second')).toEqual(BYTES);
-    await photoFiles.removeAllCopies();
-    await expect(photoFiles.readCopy('second')).rejects.toThrow();
+    await photoFiles.removeCopy('ana', 'first');
+    await photoFiles.removeCopy('ana', 'first');
+    await expect(photoFiles.readCopy('ana', 'first')).rejects.toThrow();
+    expect(await createPhotoFiles().readCopy('ana', 'second')).toEqual(BYTES);
+    await photoFiles.removeAllCopies('ana');
+    await expect(photoFiles.readCopy('ana', 'second')).rejects.toThrow();
   });
 });

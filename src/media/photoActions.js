@@ -10,11 +10,11 @@ import { showToast } from '../ui/toast';
 import { encodePhoto } from './encodePhoto';
 import { validatePhoto } from './validatePhoto';
 
-async function processPhoto(photoFiles, pickedUri) {
+async function processPhoto(photoFiles, uid, pickedUri) {
   await validatePhoto(photoFiles, pickedUri);
   const { uri, previewUri, width, height } = await encodePhoto(pickedUri);
   const id = randomUUID();
-  await photoFiles.saveCopy(id, uri);
+  await photoFiles.saveCopy(uid, id, uri);
   return { id, uri: previewUri, width, height };
 }
 
@@ -25,6 +25,7 @@ async function processPhoto(photoFiles, pickedUri) {
  */
 export function pickPhotos({ maxCount }) {
   return async (dispatch, getState, { photoFiles }) => {
+    const uid = selectUid(getState());
     // The picker treats a selectionLimit of 0 as unlimited.
     if (maxCount < 1) {
       return [];
@@ -46,7 +47,7 @@ export function pickPhotos({ maxCount }) {
     // Photos are decoded one at a time, since each takes about 50 MB of memory.
     for (const { uri } of result?.assets ?? []) {
       if (photos.length < maxCount) {
-        await processPhoto(photoFiles, uri).then((photo) => photos.push(photo), recordRefusal);
+        await processPhoto(photoFiles, uid, uri).then((photo) => photos.push(photo), recordRefusal);
       } else {
         refusalMessages.add(i18n.t('media.tooManyPhotos', { count: maxCount }));
       }
@@ -67,8 +68,9 @@ export function pickPhotos({ maxCount }) {
 export function uploadPhoto(photo, directory, { onProgress } = {}) {
   return async (dispatch, getState, { mediaStore, photoFiles }) => {
     assertOnline(getState());
-    const path = buildMediaPath(selectUid(getState()), directory, photo.id);
-    const bytes = await photoFiles.readCopy(photo.id).catch(() => {
+    const uid = selectUid(getState());
+    const path = buildMediaPath(uid, directory, photo.id);
+    const bytes = await photoFiles.readCopy(uid, photo.id).catch(() => {
       throw createAppError('not-found', 'photo_missing', `Photo ${photo.id} has no local copy`);
     });
     return mediaStore.upload(bytes, path, { onProgress });
@@ -78,7 +80,7 @@ export function uploadPhoto(photo, directory, { onProgress } = {}) {
 /** Deletes the local copies of photos from pickPhotos. */
 export function discardPhotos(photos) {
   return (dispatch, getState, { photoFiles }) =>
-    Promise.allSettled(photos.map(({ id }) => photoFiles.removeCopy(id)));
+    Promise.allSettled(photos.map(({ id }) => photoFiles.removeCopy(selectUid(getState()), id)));
 }
 
 /** Deletes uploads that nothing refers to. A failure is ignored and leaves the file in place. */
@@ -90,7 +92,7 @@ export function removeUploads(urls) {
   };
 }
 
-/** Deletes every local copy, so that no photo of a deleted account stays on the device. */
-export function discardAllPhotos() {
-  return (dispatch, getState, { photoFiles }) => photoFiles.removeAllCopies();
+/** Deletes every local copy of a deleted account's photos. */
+export function discardAllPhotos(uid) {
+  return (dispatch, getState, { photoFiles }) => photoFiles.removeAllCopies(uid);
 }

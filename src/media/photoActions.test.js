@@ -76,7 +76,7 @@ function pickFiles(files, maxCount = 6) {
 }
 
 function describeCopies(photos) {
-  return photos.map(({ id }) => services.photoFiles.copies.get(id).toString());
+  return photos.map(({ id }) => services.photoFiles.copies.get(`ana/${id}`).toString());
 }
 
 test.each(['jpeg', 'png', 'heic'])('re-encodes a small %s labelled as JPEG', async (format) => {

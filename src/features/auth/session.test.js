@@ -52,7 +52,8 @@ test('calls ensureUser for a missing document, and retries a transient failure',
 
 test('signs out and erases the device when another device deletes the account', async () => {
   const { backend, services, store } = await startMemberApp();
-  services.photoFiles.copies.set('photo-1', new Uint8Array(1));
+  services.photoFiles.copies.set(`${TEST_UID}/photo-1`, new Uint8Array(1));
+  services.photoFiles.copies.set('other-user/photo-2', new Uint8Array(1));
   expect(await readUserKeys()).not.toEqual([]);
   backend.callFunction.mockRejectedValue({
     code: 'permission-denied',
@@ -63,7 +64,7 @@ test('signs out and erases the device when another device deletes the account', 
 
   expect(selectUid(store.getState())).toBeNull();
   expect(await readUserKeys()).toEqual([]);
-  expect(services.photoFiles.copies.size).toBe(0);
+  expect([...services.photoFiles.copies.keys()]).toEqual(['other-user/photo-2']);
 });
 
 test('signs out despite a stalled or throwing step, and syncs the queue at the next sign-in', async () => {

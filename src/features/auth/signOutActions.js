@@ -37,7 +37,7 @@ export function closeDeletedAccount(uid) {
     if (selectUid(getState()) === uid) {
       await dispatch(signOutUser());
     }
-    await Promise.all([dispatch(eraseUserData(uid)), dispatch(discardAllPhotos())]);
+    await Promise.all([dispatch(eraseUserData(uid)), dispatch(discardAllPhotos(uid))]);
     showToast(i18n.t('auth.accountDeleted'));
   };
 }

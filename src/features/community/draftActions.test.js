@@ -57,7 +57,7 @@ async function createContext() {
   };
   backend.callFunction = async (name, data) => handlers[name]?.(data);
   const photoFiles = createTestPhotoFiles();
-  PHOTO_IDS.forEach((id) => photoFiles.copies.set(id, new Uint8Array(8)));
+  PHOTO_IDS.forEach((id) => photoFiles.copies.set(`${TEST_UID}/${id}`, new Uint8Array(8)));
   const startApp = () =>
     createTestApp({ backend, photoFiles, mediaStore: createMediaStore({ backend }) });
   const app = await startApp();

@@ -1,4 +1,4 @@
-/** An in-memory photoFiles adapter. `files` maps a URI to its bytes, and `copies` maps an id. */
+/** An in-memory photoFiles adapter. `files` maps a URI to bytes, and `copies` maps `uid/id`. */
 export function createTestPhotoFiles() {
   const files = new Map();
   const copies = new Map();
@@ -9,9 +9,10 @@ export function createTestPhotoFiles() {
     copies,
     getSize: async (uri) => files.get(uri).byteLength,
     readBytes: (uri) => readEntry(files, uri),
-    saveCopy: async (id, uri) => copies.set(id, files.get(uri)),
-    readCopy: (id) => readEntry(copies, id),
-    removeCopy: async (id) => copies.delete(id),
-    removeAllCopies: async () => copies.clear(),
+    saveCopy: async (uid, id, uri) => copies.set(`${uid}/${id}`, files.get(uri)),
+    readCopy: (uid, id) => readEntry(copies, `${uid}/${id}`),
+    removeCopy: async (uid, id) => copies.delete(`${uid}/${id}`),
+    removeAllCopies: async (uid) =>
+      copies.forEach((bytes, key) => key.startsWith(`${uid}/`) && copies.delete(key)),
   };
 }
