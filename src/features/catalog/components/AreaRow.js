@@ -3,7 +3,10 @@ import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../../i18n/useFormatters';
 import Artwork from '../../../ui/artwork/Artwork';
 import MediaRow from '../../../ui/MediaRow';
+import { pickBySeed } from '../../../ui/pickBySeed';
 import { radii } from '../../../ui/theme';
+
+const AREA_SCENES = ['street', 'square', 'station'];
 
 export default function AreaRow({ area, onPress, ...rowProps }) {
   const { t } = useTranslation();
@@ -14,7 +17,9 @@ export default function AreaRow({ area, onPress, ...rowProps }) {
   ];
   return (
     <MediaRow
-      picture={<Artwork scene="street" seed={area.id} style={styles.picture} />}
+      picture={
+        <Artwork scene={pickBySeed(AREA_SCENES, area.id)} seed={area.id} style={styles.picture} />
+      }
       title={area.name}
       caption={captionParts.filter(Boolean).join(' · ')}
       onPress={() => onPress(area)}

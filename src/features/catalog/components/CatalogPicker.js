@@ -10,9 +10,9 @@ import { useCatalogSearch } from '../hooks/useCatalogSearch';
 import CatalogRow from './CatalogRow';
 
 /** A search over 'locations', 'shows' or 'areas', for a tall sheet. */
-export default function CatalogPicker({ collection, header, onSelect }) {
+export default function CatalogPicker({ collection, initialText = '', header, onSelect }) {
   const { t } = useTranslation();
-  const [text, setText] = useState('');
+  const [text, setText] = useState(initialText);
   const search = useCatalogSearch(collection, text);
   const emptyState =
     search.isSearching || search.error ? (
@@ -33,7 +33,7 @@ export default function CatalogPicker({ collection, header, onSelect }) {
         renderItem={({ item }) => (
           <CatalogRow collection={collection} record={item} onPress={onSelect} />
         )}
-        ListHeaderComponent={header}
+        ListHeaderComponent={text.trim() ? null : header}
         ListEmptyComponent={emptyState}
       />
     </>

@@ -6,6 +6,7 @@ import PhotoCarousel from '../../../ui/photos/PhotoCarousel';
 import PhotoCounter from '../../../ui/photos/PhotoCounter';
 import { usePhotoCredit } from '../../../ui/photos/usePhotoCredit';
 import { spacing } from '../../../ui/theme';
+import { getLocationScene } from '../getLocationScene';
 import { useLocationCaption } from '../hooks/useLocationCaption';
 import HeroTitle from './HeroTitle';
 import LocationPicture from './LocationPicture';
@@ -19,7 +20,7 @@ export default function LocationHero({ location }) {
   const photos = location.photos.map((url, index) => ({
     url,
     credit: location.photo_credits[index],
-    scene: location.artwork ?? location.category,
+    scene: getLocationScene(location),
   }));
   const { creditText, onPhotoLoad } = usePhotoCredit(photos[photoIndex]);
   const picture =

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import Artwork from '../../../ui/artwork/Artwork';
 import Picture from '../../../ui/Picture';
+import { getLocationScene } from '../getLocationScene';
 
 /** The first photo of a location or summary, or the photo at `url`, over the location's scene. */
 export default function LocationPicture({ location, url, ...pictureProps }) {
@@ -9,7 +10,7 @@ export default function LocationPicture({ location, url, ...pictureProps }) {
       url={url ?? location.photo_url ?? location.photos?.[0]}
       fallback={
         <Artwork
-          scene={location.artwork ?? location.category}
+          scene={getLocationScene(location)}
           seed={location.id}
           style={StyleSheet.absoluteFill}
         />
