@@ -1,5 +1,6 @@
 import { createContext, useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import Toast from 'react-native-toast-message';
 import { navigationRef } from '../../core/navigation';
 import Sheet from './Sheet';
 
@@ -23,6 +24,7 @@ export default function DialogProvider({ children }) {
           resolve(result);
         }
         Keyboard.dismiss();
+        Toast.hide();
         const routeKey = navigationRef.getCurrentRoute()?.key;
         setSheets((current) => [...current, { ...options, key, routeKey, close }]);
       }),
