@@ -21,9 +21,9 @@ test('a copy of functions/ alone installs and exports every endpoint', async (co
   await runInCopy('node', [`${ROOT_DIRECTORY}scripts/writeFunctionsLockFile.js`, directory]);
   await runInCopy('npm', ['ci', '--engine-strict', '--prefer-offline', '--no-audit']);
   const { stdout } = await runInCopy('node', [
-    '--input-type=commonjs',
-    '--print',
-    'Object.keys(require("./index.js")).join()',
+    '--input-type=module',
+    '--eval',
+    'console.log(Object.keys(await import("./index.js")).join())',
   ]);
 
   assert.deepEqual(stdout.split(','), Object.keys(endpoints));
