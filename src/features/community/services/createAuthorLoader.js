@@ -1,6 +1,6 @@
+import { MAX_IN_FILTER_VALUE_COUNT } from '@setward/domain/records';
 import chunk from 'lodash/chunk.js';
 import uniq from 'lodash/uniq.js';
-import { MAX_IN_FILTER_VALUE_COUNT } from './feedFilters.js';
 
 const LATEST_BATCH_COUNT = 2;
 

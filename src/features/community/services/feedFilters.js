@@ -1,7 +1,7 @@
 // A feed is the union of its filters, and a filter is the `where` list of one Firestore query.
+import { MAX_IN_FILTER_VALUE_COUNT } from '@setward/domain/records';
 import chunk from 'lodash/chunk.js';
 
-export const MAX_IN_FILTER_VALUE_COUNT = 30;
 export const RECENT_FILTERS = [[]];
 
 export function getAuthorFilters(authorIds) {
