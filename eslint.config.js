@@ -72,7 +72,12 @@ export default [
     files: ['src/**'],
     ignores: TEST_FILES,
     plugins: { i18next },
-    rules: { 'i18next/no-literal-string': 'error', 'no-console': 'error' },
+    rules: {
+      'i18next/no-literal-string': 'error',
+      'no-console': 'error',
+      // The browser and Jest accept text outside <Text>, but a phone does not.
+      'react-native/no-raw-text': ['error', { skip: ['AppText'] }],
+    },
   },
   { files: ['dev/**', 'e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
   { files: ['src/**/*.test.js', 'src/**/testing/**'], languageOptions: { globals: globals.jest } },
