@@ -25,6 +25,9 @@ export default function LocationBody({
 }) {
   const { t } = useTranslation();
   const showCount = location.show_count ?? links.length;
+  const linkRows = links
+    ?.slice(0, VISIBLE_LINK_COUNT)
+    .map((link, index) => <ShowLinkRow key={link.id ?? index} link={link} onPress={onShowPress} />);
   return (
     <>
       {Boolean(location.story) && <AppText selectable>{upperFirst(location.story)}</AppText>}
@@ -35,11 +38,8 @@ export default function LocationBody({
           actionLabel={t('common.seeAll', { total: showCount })}
           onAction={showCount > VISIBLE_LINK_COUNT ? onSeeAllShows : undefined}
         >
-          {links
-            ?.slice(0, VISIBLE_LINK_COUNT)
-            .map((link, index) => (
-              <ShowLinkRow key={link.id ?? index} link={link} onPress={onShowPress} />
-            )) ?? linksPlaceholder}
+          {linkRows?.[0] ?? linksPlaceholder}
+          <DeferredContent>{linkRows?.slice(1)}</DeferredContent>
         </Section>
       )}
       <DeferredContent>

@@ -22,11 +22,16 @@ const FADE_STOPS = [0, 0.35, 1];
 const CHARACTER_WIDTH_EM = 0.64;
 const MIN_LINE_LENGTH = 9;
 const MAX_LINE_LENGTH = 13;
+const MAX_LINE_COUNT = 3;
 
-// Scales the title so that its longest word fits on one line.
+// Scales the title so that it fits the poster, with its longest word on one line.
 function getTitleStyle(title, width) {
-  const wordLength = Math.max(MIN_LINE_LENGTH, ...title.split(' ').map((word) => word.length));
-  const fontSize = width / (Math.min(wordLength, MAX_LINE_LENGTH) * CHARACTER_WIDTH_EM);
+  const lineLength = Math.max(
+    MIN_LINE_LENGTH,
+    title.length / MAX_LINE_COUNT,
+    ...title.split(' ').map((word) => word.length),
+  );
+  const fontSize = width / (Math.min(lineLength, MAX_LINE_LENGTH) * CHARACTER_WIDTH_EM);
   return { fontSize, lineHeight: fontSize * 1.15 };
 }
 
@@ -48,7 +53,7 @@ export default function ShowPoster({ show, width }) {
         <AppText
           variant="title"
           align="center"
-          numberOfLines={3}
+          numberOfLines={MAX_LINE_COUNT}
           allowFontScaling={false}
           style={getTitleStyle(show.title, width)}
         >

@@ -8,6 +8,7 @@ import { formatShowCaption } from '../../catalog/catalogText';
 import HeroTitle from '../../catalog/components/HeroTitle';
 import LocationPicture from '../../catalog/components/LocationPicture';
 import ShowPoster from '../../catalog/components/ShowPoster';
+import { getFeaturedLinks } from '../getFeaturedLinks';
 import { formatGenres } from '../showText';
 
 const HERO_HEIGHT = 320;
@@ -15,7 +16,7 @@ const POSTER_WIDTH = 104;
 
 function Backdrop({ show, linksQuery: { data: links, error } }) {
   if (links?.length > 0) {
-    return <LocationPicture location={links[0].location} style={styles.fill} />;
+    return <LocationPicture location={getFeaturedLinks(links)[0].location} style={styles.fill} />;
   }
   return (links || error) && <Artwork scene="studio" seed={show.id} style={styles.fill} />;
 }

@@ -8,6 +8,7 @@ import LocationCard from '../../catalog/components/LocationCard';
 import SceneNote from '../../catalog/components/SceneNote';
 import { usePageNavigation } from '../../catalog/hooks/usePageNavigation';
 import FavoriteButton from '../../favorites/components/FavoriteButton';
+import { getFeaturedLinks } from '../getFeaturedLinks';
 
 const MAX_CARD_COUNT = 8;
 const CARD_WIDTH = 216;
@@ -27,17 +28,19 @@ export default function ShowLocations({ show, linksQuery }) {
     >
       {linksQuery.data ? (
         <HorizontalList>
-          {linksQuery.data.slice(0, MAX_CARD_COUNT).map((link) => (
-            <LocationCard
-              key={link.id}
-              location={link.location}
-              width={isSingle ? fullWidth : CARD_WIDTH}
-              action={<FavoriteButton location={link.location} variant="floating" />}
-              onPress={openLocation}
-            >
-              <SceneNote link={link} numberOfLines={isSingle ? undefined : NOTE_LINE_COUNT} />
-            </LocationCard>
-          ))}
+          {getFeaturedLinks(linksQuery.data)
+            .slice(0, MAX_CARD_COUNT)
+            .map((link) => (
+              <LocationCard
+                key={link.id}
+                location={link.location}
+                width={isSingle ? fullWidth : CARD_WIDTH}
+                action={<FavoriteButton location={link.location} variant="floating" />}
+                onPress={openLocation}
+              >
+                <SceneNote link={link} numberOfLines={isSingle ? undefined : NOTE_LINE_COUNT} />
+              </LocationCard>
+            ))}
         </HorizontalList>
       ) : (
         <LinksPlaceholder query={linksQuery} rowCount={2} />
