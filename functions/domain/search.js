@@ -8,8 +8,6 @@ const MAX_TERM_LENGTH = 12;
 const MAX_TERM_COUNT = 600;
 const MAX_FILTER_TERM_COUNT = 6;
 const MAX_LEADING_READ_COUNT = 3;
-// Every searchable record has this term, so location suggestions use the index of the search queries.
-const MATCH_ALL_TERM = '*';
 const LEADING_WORD_COUNT = 2;
 const LEADING_ARTICLE_PATTERN = /^(the|an?) /;
 const POPULARITY_ORDER = ['popularity', 'desc'];
@@ -36,7 +34,7 @@ export function buildSearchFields(names) {
   const terms = [...prefixes].slice(0, MAX_TERM_COUNT);
   const leadingTerms = new Set(names.map(getLeadingWordsTerm));
   return {
-    search_terms: names.length > 0 ? [MATCH_ALL_TERM, ...leadingTerms, ...terms] : [],
+    search_terms: [...leadingTerms, ...terms],
     search_term_map: Object.fromEntries(terms.map((term) => [term, true])),
   };
 }
@@ -73,9 +71,8 @@ export function planCollectionQueries(collection, text, options = {}) {
     limit: queryLimit,
   });
   if (text.trim() === '' && limit > 0) {
-    return isLocationSearch
-      ? [createOrderedQuery(MATCH_ALL_TERM, limit)]
-      : [{ collection, filters: [], orderBy: ['location_count', 'desc'], limit }];
+    const orderBy = isLocationSearch ? POPULARITY_ORDER : ['location_count', 'desc'];
+    return [{ collection, filters: stateFilters, orderBy, limit }];
   }
   const terms = getQueryTokens(text)
     .map((token) => getPrefixes(token).at(-1))
