@@ -42,13 +42,16 @@ export function useMapActions({ camera, moveCamera, fitBounds }, { clusters, sco
     moveCamera({ center: pin, zoom: camera.zoom });
   }
 
-  function openCluster({ pins, bounds }) {
+  function openCluster({ pins, bounds, count }) {
     selectionAsync();
     dispatch(selectionCleared());
     if (pins) {
       dispatch(listOpened(pins));
     } else {
-      fitBounds(bounds, { minZoom: Math.min(Math.floor(camera.zoom) + 1, MAX_MAP_ZOOM) });
+      fitBounds(bounds, {
+        minZoom: Math.min(Math.floor(camera.zoom) + 1, MAX_MAP_ZOOM),
+        maxZoom: count === 1 ? LOCATION_ZOOM : MAX_MAP_ZOOM,
+      });
     }
   }
 

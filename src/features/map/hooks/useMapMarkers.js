@@ -51,7 +51,10 @@ export function useMapMarkers({ clusters, show }, { openPin, openCluster }, zoom
 
     function createClusterEntry(cluster) {
       const marker = {
-        ...createClusterMarker(cluster, formatNumber(cluster.count)),
+        // A wide view's tile can count a single location without holding its pin.
+        ...(cluster.count === 1
+          ? createPinMarker(cluster, { preferredTypes })
+          : createClusterMarker(cluster, formatNumber(cluster.count))),
         label: t('catalog.locationCount', { count: cluster.count }),
         onPress: () => openCluster(cluster),
       };

@@ -108,6 +108,7 @@ function createClusterItem(points, zoom) {
     lat: sumBy(points, 'lat') / points.length,
     lng: sumBy(points, 'lng') / points.length,
     count,
+    media_types: points[0].media_types,
     bounds: count > MAX_MARKER_COUNT ? getTrimmedBounds(points, count) : bounds,
     pins: points.some(isGroup) || canSeparate(bounds, zoom) ? null : points,
   };
