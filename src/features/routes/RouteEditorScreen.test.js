@@ -152,13 +152,14 @@ test('adds a stop that is no favorite from "Search all places"', async () => {
   await pressButton('Add from favorites');
   fireEvent.changeText(screen.getByLabelText('Search favorites'), 'somerset');
   await pressButton('Search all places');
+  expect(screen.getByLabelText('Search places')).toHaveDisplayValue('somerset');
   await pressButton(/Somerset House/);
 
   expect(getRoutes(app)[0].stop_ids).toEqual([...getStopIds(1, 2), 'SomersetHouse']);
   expect(screen.getByLabelText('Reorder Somerset House')).toBeOnTheScreen();
 });
 
-test('ignores Undo after the edits are discarded', async () => {
+test('offers no Undo after the edits are discarded', async () => {
   const app = await createPlanApp({ routes: [createRouteRecord([1, 2, 3, 4])] });
   await renderEditor(app);
   await pressButton('Remove Stop 4');
@@ -166,8 +167,7 @@ test('ignores Undo after the edits are discarded', async () => {
   await pressButton('Back');
   await pressButton(/^Discard/);
 
-  await pressButton('Undo');
-
+  expect(screen.queryByRole('button', { name: 'Undo' })).not.toBeOnTheScreen();
   expect(getRoutes(app)).toMatchObject([{ stop_ids: getStopIds(1, 2, 3, 4), hasDraft: false }]);
 });
 

@@ -39,17 +39,11 @@ export function editStopsWithUndo(routeId, stopIds, message) {
   return (dispatch, getState) => {
     const previousIds = selectEditableRoute(getState(), routeId).stop_ids;
     dispatch(editRoute(routeId, { stop_ids: stopIds }));
-    const hadDraft = selectEditableRoute(getState(), routeId).hasDraft;
     showToast(message, {
       actionLabel: i18n.t('common.undo'),
       onAction() {
-        const route = selectEditableRoute(getState(), routeId);
-        // Discarding the draft has already reverted the edit.
-        if (hadDraft && !route.hasDraft) {
-          return;
-        }
         // Stops that were added while the toast was showing are kept.
-        const addedIds = difference(route.stop_ids, stopIds);
+        const addedIds = difference(selectEditableRoute(getState(), routeId).stop_ids, stopIds);
         dispatch(
           editRoute(routeId, { stop_ids: union(previousIds, addedIds).slice(0, MAX_ROUTE_STOPS) }),
         );
