@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import ErrorNotice from './ErrorNotice';
+import ListCell from './ListCell';
 import { colors, spacing } from './theme';
 
 // Without this option a re-sorted list would scroll to follow its previous first row.
@@ -28,6 +29,7 @@ export default function RecordList({ pagedQuery, ...listProps }) {
   return (
     <FlashList
       keyExtractor={(record) => record.id}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={Separator}
       ListFooterComponent={pagedQuery && <PageStatus query={pagedQuery} />}
       onEndReached={pagedQuery?.loadMore}
