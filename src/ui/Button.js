@@ -4,9 +4,15 @@ import Icon from './Icon';
 import { colors, radii, sizes, spacing } from './theme';
 import Touchable from './Touchable';
 
-const LABEL_COLORS = { primary: 'text', secondary: 'text', danger: 'danger', link: 'link' };
+const LABEL_COLORS = {
+  primary: 'text',
+  secondary: 'text',
+  light: 'background',
+  danger: 'danger',
+  link: 'link',
+};
 
-/** `variant` is 'primary', 'secondary', 'danger' or 'link'. */
+/** `variant` is a key of LABEL_COLORS. */
 export default function Button({
   label,
   icon,
@@ -47,6 +53,7 @@ const styles = StyleSheet.create({
   },
   primary: { backgroundColor: colors.primary },
   secondary: { backgroundColor: colors.border },
+  light: { backgroundColor: colors.text },
   danger: { backgroundColor: colors.border },
   link: { minHeight: sizes.touchTarget },
   label: { flexShrink: 1 },

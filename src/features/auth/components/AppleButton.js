@@ -1,10 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import AppText from '../../../ui/AppText';
+import Button from '../../../ui/Button';
 import ErrorNotice from '../../../ui/ErrorNotice';
-import Icon from '../../../ui/Icon';
-import { colors, radii, sizes, spacing } from '../../../ui/theme';
-import Touchable from '../../../ui/Touchable';
 import { useRequest } from '../hooks/useRequest';
 import { signInWithApple } from '../signInActions';
 
@@ -16,34 +12,13 @@ export default function AppleButton() {
   return (
     <>
       <ErrorNotice error={error} onRetry={startSignIn} />
-      <Touchable
+      <Button
+        variant="light"
+        icon="logo-apple"
         label={t('auth.apple')}
-        aria-busy={isLoading}
-        disabled={isLoading}
+        isLoading={isLoading}
         onPress={startSignIn}
-        style={styles.button}
-      >
-        {isLoading ? (
-          <ActivityIndicator aria-hidden color={colors.background} />
-        ) : (
-          <Icon name="logo-apple" color="background" />
-        )}
-        <AppText variant="label" color="background">
-          {t('auth.apple')}
-        </AppText>
-      </Touchable>
+      />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  button: {
-    minHeight: sizes.button,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.sm,
-    borderRadius: radii.button,
-    backgroundColor: colors.text,
-  },
-});

@@ -5,25 +5,17 @@ import { useFormatters } from '../../../i18n/useFormatters';
 import AppText from '../../../ui/AppText';
 import Avatar from '../../../ui/Avatar';
 import Button from '../../../ui/Button';
-import StatRow from '../../../ui/StatRow';
 import { spacing } from '../../../ui/theme';
 import { getDisplayName } from '../getDisplayName';
 import { useIsBlockedBy } from '../hooks/useIsBlockedBy';
 import FollowButton from './FollowButton';
+import ProfileStats from './ProfileStats';
 
 export default function ProfileHeader({ profile, isOwn }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const navigation = useNavigation();
   const isBlockedBy = useIsBlockedBy(profile.id);
-
-  function getRelationStat(relation, count) {
-    return {
-      label: t(`community.stat.${relation}`, { count }),
-      value: count,
-      onPress: () => navigation.navigate('FollowList', { profileId: profile.id, relation }),
-    };
-  }
 
   return (
     <View style={styles.header}>
@@ -39,16 +31,7 @@ export default function ProfileHeader({ profile, isOwn }) {
         </View>
       </View>
       {Boolean(profile.bio) && <AppText>{profile.bio}</AppText>}
-      <StatRow
-        stats={[
-          {
-            label: t('community.stat.posts', { count: profile.post_count }),
-            value: profile.post_count,
-          },
-          getRelationStat('followers', profile.follower_count),
-          getRelationStat('following', profile.following_count),
-        ]}
-      />
+      <ProfileStats profile={profile} />
       {isOwn ? (
         <Button
           variant="secondary"

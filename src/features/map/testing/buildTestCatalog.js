@@ -1,25 +1,10 @@
 import { buildSearchFields } from '@setward/domain/search';
+import { createPin } from '@setward/domain/testing/createPin';
 import { buildTiles } from '@setward/domain/tileBuilder';
 import { encodeManifest, MANIFEST_ID, TILE_COLLECTION } from '@setward/domain/tiles';
 
 export function createTestPin(name, lat, lng, fields) {
-  return {
-    id: name.replaceAll(/\W/g, ''),
-    name,
-    lat,
-    lng,
-    city: 'London',
-    country_code: 'GB',
-    category: 'street',
-    artwork: null,
-    photo_url: null,
-    is_visitable: true,
-    popularity: 1,
-    media_types: ['movie'],
-    show_titles: ['Skyfall'],
-    show_count: 1,
-    ...fields,
-  };
+  return createPin({ id: name.replaceAll(/\W/g, ''), name, lat, lng, ...fields });
 }
 
 /** Returns the tiles, the manifest and the searchable locations of `pins`, for a fake backend. */

@@ -5,16 +5,14 @@ import { useSelector } from 'react-redux';
 import AppText from '../../../ui/AppText';
 import Avatar from '../../../ui/Avatar';
 import IconButton from '../../../ui/IconButton';
-import StatRow from '../../../ui/StatRow';
 import { spacing } from '../../../ui/theme';
 import { selectProfile } from '../../auth/accountSelectors';
+import ProfileStats from '../../community/components/ProfileStats';
 
 export default function ProfileHeader({ action }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const profile = useSelector(selectProfile);
-  const openFollowList = (relation) =>
-    navigation.navigate('FollowList', { profileId: profile.id, relation });
   return (
     <>
       <View style={styles.identity}>
@@ -39,25 +37,7 @@ export default function ProfileHeader({ action }) {
         </View>
       </View>
       {profile && (
-        <StatRow
-          stats={[
-            {
-              label: t('community.stat.posts', { count: profile.post_count }),
-              value: profile.post_count,
-              onPress: () => navigation.navigate('MyPosts'),
-            },
-            {
-              label: t('community.stat.followers', { count: profile.follower_count }),
-              value: profile.follower_count,
-              onPress: () => openFollowList('followers'),
-            },
-            {
-              label: t('community.stat.following', { count: profile.following_count }),
-              value: profile.following_count,
-              onPress: () => openFollowList('following'),
-            },
-          ]}
-        />
+        <ProfileStats profile={profile} onPostsPress={() => navigation.navigate('MyPosts')} />
       )}
     </>
   );
