@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'r
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../AppText';
+import DeferredContent from '../DeferredContent';
 import IconButton from '../IconButton';
 import { colors, radii, spacing } from '../theme';
 import { useBackHandler } from '../useBackHandler';
@@ -41,7 +42,7 @@ export default function Sheet({ title, isTall = false, onClose, children }) {
           <IconButton icon="close" color="muted" label={t('common.close')} onPress={dismiss} />
         </View>
         {isTall ? (
-          children
+          <DeferredContent>{children}</DeferredContent>
         ) : (
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}

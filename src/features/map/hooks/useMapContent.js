@@ -1,5 +1,5 @@
 import { getCameraBounds } from '@setward/domain/camera';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { selectPosition } from '../../../core/positionSlice';
 import { useRecords } from '../../../sync/hooks';
@@ -14,7 +14,9 @@ import { useScopePins } from './useScopePins';
 /** Returns the clusters and the locations that `camera` shows under the current filters. */
 export function useMapContent(camera, { paddedSize, padding }) {
   const store = useStore();
-  const { mediaTypes, scope, selectedPin } = useSelector(selectMapState);
+  const { mediaTypes: selectedTypes, scope, selectedPin } = useSelector(selectMapState);
+  // A chip changes in the tap's frame, and the markers follow.
+  const mediaTypes = useDeferredValue(selectedTypes);
   const view = useMemo(
     () => ({ bounds: getCameraBounds(camera, paddedSize, padding), zoom: camera.zoom }),
     [camera, paddedSize, padding],
@@ -50,5 +52,5 @@ export function useMapContent(camera, { paddedSize, padding }) {
     };
   }, [camera, paddedSize, padding, source, store]);
 
-  return { clusters, ...lists, show, isLoading, error, refetch };
+  return { clusters, ...lists, mediaTypes, show, isLoading, error, refetch };
 }

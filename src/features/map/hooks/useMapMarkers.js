@@ -17,10 +17,10 @@ import { selectMapState } from '../mapSlice';
 import { addCaptions } from '../services/addCaptions';
 
 /** Converts the map's clusters, and the user's position, to the `markers` of `services.MapView`. */
-export function useMapMarkers({ clusters, show }, { openPin, openCluster }, zoom) {
+export function useMapMarkers({ clusters, mediaTypes, show }, { openPin, openCluster }, zoom) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const { mediaTypes, selectedPin } = useSelector(selectMapState);
+  const { selectedPin } = useSelector(selectMapState);
   const position = useSelector(selectPosition);
   const favoriteIds = useDeferredSelector(selectFavoriteIds);
   const favoriteIdSet = useMemo(() => new Set(favoriteIds), [favoriteIds]);
