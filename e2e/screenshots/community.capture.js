@@ -10,7 +10,8 @@ test('feeds and profiles', async ({ app, page, t, captureScreen }) => {
   const { uid } = await app.openAsMember('/community?feed=following');
   await expect(page.getByText('Mika Tanaka')).toBeVisible();
   await captureScreen('community-suggestions');
-  await getFirstButton(page, t('community.follow.follow')).tap();
+  const profileRow = getFirstButton(page, /^Mika Tanaka/).locator('..');
+  await getFirstButton(profileRow, t('community.follow.follow')).tap();
   await expect(findPost(page, 'broomstick lawn')).toContainText('Mika');
   await captureScreen('community-following');
 

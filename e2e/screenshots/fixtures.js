@@ -45,7 +45,9 @@ export const test = base.extend({
       }
     });
     await provide(async (name) => {
-      await expect(page.locator(LOADING_TILE_SELECTOR)).toHaveCount(0, { timeout: 120_000 });
+      if (await page.evaluate(() => navigator.onLine)) {
+        await expect(page.locator(LOADING_TILE_SELECTOR)).toHaveCount(0, { timeout: 120_000 });
+      }
       await page.evaluate(waitForImages);
       await app.saveScreenshot(getScreenshotPath(name));
       expect.soft(await page.getByTestId('app').innerText(), name).not.toMatch(RAW_TEXT_PATTERN);

@@ -39,7 +39,7 @@ test('location detail', async ({ app, page, t, captureScreen }) => {
 
   await app.setOffline(true);
   await page.reload();
-  await expect(page.getByRole('button', { name: /Bridget/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Bridget/ })).toBeVisible();
   await captureScreen('location-offline');
   await page.goto('/locations/never-viewed');
   await expect(page.getByRole('button', { name: t('common.retry') })).toBeVisible();
