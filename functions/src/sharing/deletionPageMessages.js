@@ -88,7 +88,7 @@ export const DELETION_PAGE_MESSAGES = {
       profile: 'プロフィール、フォロー、設定',
       posts: '投稿と写真',
       saved: 'お気に入りとウォッチリスト',
-      plans: 'ルート、旅プラン、アラート履歴',
+      plans: 'ルート、旅程、アラート履歴',
     },
     steps: 'アプリにログインし、「マイページ › 設定 › アカウントの削除」を開いてください。',
     contact:
