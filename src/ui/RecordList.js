@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import ErrorNotice from './ErrorNotice';
 import ListCell from './ListCell';
+import SynchronousContent from './SynchronousContent';
 import { colors, spacing } from './theme';
 
 // Without this option a re-sorted list would scroll to follow its previous first row.
@@ -26,19 +27,22 @@ function PageStatus({ query: { error, isFetching, hasNextPage, loadMore } }) {
 
 /** A virtualized list of records. `pagedQuery`, from usePagedRecords, loads more at the end. */
 export default function RecordList({ pagedQuery, ...listProps }) {
+  // FlashList mutates its layout table during render, so each of its renders must be committed.
   return (
-    <FlashList
-      keyExtractor={(record) => record.id}
-      CellRendererComponent={ListCell}
-      ItemSeparatorComponent={Separator}
-      ListFooterComponent={pagedQuery && <PageStatus query={pagedQuery} />}
-      onEndReached={pagedQuery?.loadMore}
-      onEndReachedThreshold={1}
-      maintainVisibleContentPosition={FREE_CONTENT_POSITION}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-      {...listProps}
-    />
+    <SynchronousContent>
+      <FlashList
+        keyExtractor={(record) => record.id}
+        CellRendererComponent={ListCell}
+        ItemSeparatorComponent={Separator}
+        ListFooterComponent={pagedQuery && <PageStatus query={pagedQuery} />}
+        onEndReached={pagedQuery?.loadMore}
+        onEndReachedThreshold={1}
+        maintainVisibleContentPosition={FREE_CONTENT_POSITION}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        {...listProps}
+      />
+    </SynchronousContent>
   );
 }
 
