@@ -4,7 +4,11 @@ import {
   connectAuthEmulator,
   getReactNativePersistence,
 } from 'firebase/auth';
-import { connectFirestoreEmulator } from 'firebase/firestore';
+import {
+  connectFirestoreEmulator,
+  memoryEagerGarbageCollector,
+  memoryLocalCache,
+} from 'firebase/firestore';
 import { connectFunctionsEmulator } from 'firebase/functions';
 import { createBackend } from '../../src/adapters/createBackend';
 import { initializeFirebase } from '../../src/adapters/initializeFirebase';
@@ -17,6 +21,7 @@ import { fakePositionProvider } from '../fakeDevice/fakePositionProvider';
 import { createFakeMediaStore } from '../fakeMedia/createFakeMediaStore';
 import { createFakePushGateway } from '../fakePush/createFakePushGateway';
 import { addBackendIndexGuard } from '../indexGuard/addBackendIndexGuard';
+import { addMissingDocumentPolling } from './addMissingDocumentPolling';
 import { IS_BROWSER, stackAddresses as addresses } from './stackAddresses';
 
 // Each platform's modules are loaded with require(), because they fail on the other platform.
@@ -58,9 +63,12 @@ export function createDevAdapters() {
     publicBaseUrl: addresses.functionsUrl,
     contactEmail: 'hello@setward.test',
   });
-  const firebase = initializeFirebase(settings.firebase, authPersistence);
+  const firebase = initializeFirebase(settings.firebase, authPersistence, {
+    // Required by addMissingDocumentPolling.
+    localCache: memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() }),
+  });
   connectToEmulators(firebase);
-  const backend = addBackendIndexGuard(createBackend(firebase));
+  const backend = addBackendIndexGuard(addMissingDocumentPolling(createBackend(firebase)));
   return {
     ...platformAdapters,
     settings,

@@ -1,9 +1,9 @@
 import { initializeApp } from 'firebase/app';
 import { initializeAuth, inMemoryPersistence } from 'firebase/auth';
-import { getFirestore } from 'firebase/firestore';
+import { initializeFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 
-export function initializeFirebase(options, persistence) {
+export function initializeFirebase(options, persistence, firestoreSettings = {}) {
   const app = initializeApp(options);
   return {
     auth: initializeAuth(app, { persistence }),
@@ -11,7 +11,7 @@ export function initializeFirebase(options, persistence) {
     stagingAuth: initializeAuth(initializeApp(options, 'staging'), {
       persistence: inMemoryPersistence,
     }),
-    db: getFirestore(app),
+    db: initializeFirestore(app, firestoreSettings),
     functions: getFunctions(app),
   };
 }
