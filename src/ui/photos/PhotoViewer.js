@@ -38,7 +38,8 @@ function PhotoModal({ photos, initialIndex }) {
           icon={icon}
           label={label}
           disabled={!photos[index]}
-          onPress={() => pagerRef.current.scrollToIndex({ index })}
+          // pagerRef is null until the pager's first layout.
+          onPress={() => pagerRef.current?.scrollToIndex({ index })}
         />
       )
     );
