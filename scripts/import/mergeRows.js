@@ -12,6 +12,8 @@ import { UsageError } from '../UsageError.js';
 // A grid of about 100 m, so that a place keeps its id when a later file refines its coordinates.
 const SOURCE_ID_PRECISION = 3;
 const MERGE_DISTANCE_METERS = 50;
+const STUDIO_PATTERN = /\bstudios?\b/i;
+const ATTRACTION_PATTERN = /\b(museum|tours?)\b/i;
 const LOCATION_FIELDS = [
   'name',
   'lat',
@@ -61,6 +63,13 @@ function toLink(rows) {
   return { show: toShow(values), scene_note: values.scene_note, season, episode };
 }
 
+/** Without a specific category, the name identifies a studio. */
+function isStudio({ category = 'landmark', name }) {
+  return category === 'landmark'
+    ? STUDIO_PATTERN.test(name) && !ATTRACTION_PATTERN.test(name)
+    : category === 'studio';
+}
+
 function toLocation(sourceId, rows) {
   const values = mergeValues(rows);
   const photoRows = uniqBy(
@@ -76,7 +85,7 @@ function toLocation(sourceId, rows) {
   }
   return {
     source_id: sourceId,
-    is_visitable: values.category !== 'studio',
+    is_visitable: !isStudio(values),
     ...pick(values, LOCATION_FIELDS),
     tourist_info: pick(values, TOURIST_INFO_FIELDS),
     fun_facts: getDistinctValues(rows, 'fun_fact').slice(0, CATALOG_LIMITS.funFactCount),

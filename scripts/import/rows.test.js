@@ -93,10 +93,14 @@ test('defaults is_visitable to false for a studio only', async (context) => {
     'Pinewood,51.55,-0.53,Skyfall,studio,',
     'Leavesden,51.69,-0.42,GoldenEye,studio,yes',
     'Big Ben,51.5,-0.12,Spectre,,',
+    'Shinfield Studios,51.41,-0.93,The Acolyte,landmark,',
+    'FOX STUDIO LOT,34.05,-118.41,Die Hard,,',
+    'Warner Bros. Studio Tour,51.69,-0.41,Harry Potter,,',
+    'Universal Studios Florida,28.47,-81.46,Matinee,nature,',
   ]);
   assert.deepEqual(
     locations.map(({ is_visitable }) => is_visitable),
-    [false, true, true],
+    [false, true, true, false, false, true, true],
   );
 });
 
