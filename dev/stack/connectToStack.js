@@ -4,9 +4,11 @@ import { getFirestore } from 'firebase-admin/firestore';
 import once from 'lodash/once.js';
 import { PROJECT_ID } from '../addresses.js';
 import { getStackAddresses } from './environment.js';
+import { installTransactionRetry } from './installTransactionRetry.js';
 
 /** Returns admin services for the project that the app uses in the current stack. */
 export const connectToStack = once(() => {
+  installTransactionRetry();
   const addresses = getStackAddresses();
   const app = initializeApp({ projectId: PROJECT_ID });
   return {
