@@ -39,7 +39,6 @@ const styles = StyleSheet.create({
     minWidth: '22%',
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
     borderRadius: radii.button,
     borderWidth: spacing.xs,
     borderColor: colors.card,
