@@ -96,12 +96,15 @@ for (const locale of LOCALES) {
 
   test(`${locale} has the English keys, in its own plural categories`, () => {
     const { pluralCategories } = new Intl.PluralRules(locale).resolvedOptions();
-    const expectedKeys = keys.flatMap((key) =>
-      key in textsByLocale.en ? [key] : pluralCategories.map((category) => `${key}_${category}`),
-    );
     // A _zero form is optional. It overrides the singular that CLDR assigns to 0 in Portuguese.
-    const requiredKeys = Object.keys(texts).filter((key) => !key.endsWith('_zero'));
-    assert.deepEqual(requiredKeys.sort(), expectedKeys.sort());
+    const getPluralKeys = (key) =>
+      (`${key}_zero` in texts ? ['zero', ...pluralCategories] : pluralCategories).map(
+        (category) => `${key}_${category}`,
+      );
+    const expectedKeys = keys.flatMap((key) =>
+      key in textsByLocale.en ? [key] : getPluralKeys(key),
+    );
+    assert.deepEqual(Object.keys(texts).sort(), expectedKeys.sort());
   });
 
   test(`${locale} has the English placeholders and no empty text`, () => {
