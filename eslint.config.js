@@ -79,6 +79,10 @@ export default [
       'react-native/no-raw-text': ['error', { skip: ['AppText'] }],
     },
   },
+  {
+    files: ['{src,functions,scripts}/**/testing/**'],
+    rules: { 'no-restricted-imports': ['error', { patterns: ['**/dev/**'] }] },
+  },
   { files: ['dev/**', 'e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
   { files: ['src/**/*.test.js', 'src/**/testing/**'], languageOptions: { globals: globals.jest } },
 ];

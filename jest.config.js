@@ -29,7 +29,10 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     fakeTimers: { enableGlobally: true },
     roots: ['<rootDir>/src'],
-    setupFilesAfterEnv: ['<rootDir>/src/testing/setupJest.js'],
+    setupFilesAfterEnv: [
+      '<rootDir>/src/testing/setupJest.js',
+      '<rootDir>/dev/indexGuard/setupJest.js',
+    ],
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
   };

@@ -1,14 +1,10 @@
 import './disableMetadataLookup.js';
+import '../stack/setupAdminSdk.js';
 import { createAdapters } from '../../functions/src/adapters/createAdapters.js';
 import { createFunctions } from '../../functions/src/createFunctions.js';
 import { createFakePurchaseVerifiers } from '../fakeBilling/createFakePurchaseVerifiers.js';
-import { installAdminIndexGuard } from '../indexGuard/installAdminIndexGuard.js';
 import { getStackAddresses } from '../stack/environment.js';
-import { installTransactionRetry } from '../stack/installTransactionRetry.js';
 import { getDevSettings } from './getDevSettings.js';
-
-installAdminIndexGuard();
-installTransactionRetry();
 
 const functions = createFunctions(() => {
   const addresses = getStackAddresses();

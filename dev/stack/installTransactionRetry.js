@@ -1,7 +1,7 @@
 import { Firestore, GrpcStatus } from 'firebase-admin/firestore';
 import once from 'lodash/once.js';
 
-function throwWithProductionCode(error) {
+function rethrowTransactionError(error) {
   if (error.details === 'Transaction is invalid or closed.') {
     error.code = GrpcStatus.ABORTED;
   }
@@ -15,7 +15,7 @@ function throwWithProductionCode(error) {
 export const installTransactionRetry = once(() => {
   const { runTransaction } = Firestore.prototype;
   Firestore.prototype.runTransaction = function (updateFunction, options) {
-    const runAttempt = (transaction) => updateFunction(transaction).catch(throwWithProductionCode);
+    const runAttempt = (transaction) => updateFunction(transaction).catch(rethrowTransactionError);
     return runTransaction.call(this, runAttempt, options);
   };
 });

@@ -3,6 +3,9 @@
 import { execa } from 'execa';
 import { glob } from 'tinyglobby';
 
+const SETUP_URL = new URL('../stack/setupAdminSdk.js', import.meta.url);
+
+const setupArgs = process.env.FIRESTORE_EMULATOR_HOST ? [`--import=${SETUP_URL}`] : [];
 const patterns = process.argv.slice(2).map((directory) => `${directory}/**/*.test.js`);
 const files = await glob(patterns, { ignore: ['**/node_modules/**'] });
 if (files.length === 0) {
@@ -10,7 +13,7 @@ if (files.length === 0) {
 }
 const { exitCode } = await execa(
   'node',
-  ['--test', '--test-reporter=spec', '--test-concurrency=3', ...files],
+  [...setupArgs, '--test', '--test-reporter=spec', '--test-concurrency=3', ...files],
   { stdio: 'inherit', reject: false, env: { METADATA_SERVER_DETECTION: 'none' } },
 );
 process.exitCode = exitCode ?? 1;

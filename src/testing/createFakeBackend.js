@@ -1,6 +1,5 @@
 import get from 'lodash/get';
 import orderBy from 'lodash/orderBy';
-import { addBackendIndexGuard } from '../../dev/indexGuard/addBackendIndexGuard';
 import { createAppError } from '../core/errors';
 import { applyChange } from '../sync/userDataSlice';
 
@@ -69,7 +68,7 @@ export function createFakeBackend(initialRecords = {}) {
     return () => listeners.delete(listener);
   }
 
-  return addBackendIndexGuard({
+  return {
     findRecords,
     applyServerChange,
     getListenerCount: () => recordListeners.size,
@@ -97,5 +96,5 @@ export function createFakeBackend(initialRecords = {}) {
     onRequestFailure() {},
     checkReachability: async () => true,
     async resetConnection() {},
-  });
+  };
 }

@@ -3,15 +3,10 @@ import { mock } from 'node:test';
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
-import { installAdminIndexGuard } from '../../../dev/indexGuard/installAdminIndexGuard.js';
-import { installTransactionRetry } from '../../../dev/stack/installTransactionRetry.js';
 import { parseSettings } from '../settings.js';
 
 /** A caller for runCallable. */
 export const CURATOR = { uid: 'curator-1', claims: { curator: true } };
-
-installAdminIndexGuard();
-installTransactionRetry();
 
 /**
  * Returns services bound to a new, empty emulator project, in which no trigger fires.
